@@ -1,0 +1,35 @@
+import { addDecimals, compareDecimals, subtractDecimals, sumDecimals } from '../decimal.js';
+
+const MAX_EXPECTED_MILEAGE_INCREASE = 20_000;
+
+/**
+ * Returns `{ reason: 'jump' | 'backdated', increase }` when an entry would raise the vehicle's
+ * mileage in a way that suggests a typo, or null. `original` is the stored entry, when editing.
+ */
+export function getMileageWarning({ date, mileage }, { vehicle, today, original }) {
+  const increase = mileage - vehicle.mileage;
+  if (mileage === null || increase <= 0 || mileage === original?.mileage) return null;
+  if (increase > MAX_EXPECTED_MILEAGE_INCREASE) return { reason: 'jump', increase };
+  return date < today ? { reason: 'backdated', increase } : null;
+}
+
+export function isTakenFromStock({ partId, isFromStock }) {
+  return partId !== null && isFromStock;
+}
+
+function sumStockUse(serviceParts, partId) {
+  const uses = serviceParts.filter((row) => row.partId === partId && isTakenFromStock(row));
+  return sumDecimals(uses.map((row) => row.quantity));
+}
+
+/**
+ * Projects the stock of the inventory `part` once `drafts` replace `originalParts`, whose use is
+ * already subtracted from `qtyOnHand`. `isShort` is true when saving lowers the stock below zero.
+ */
+export function projectStock(part, drafts, originalParts) {
+  const available = addDecimals(part.qtyOnHand, sumStockUse(originalParts, part.id));
+  const remaining = subtractDecimals(available, sumStockUse(drafts, part.id));
+  const isShort =
+    compareDecimals(remaining, '0') < 0 && compareDecimals(remaining, part.qtyOnHand) < 0;
+  return { available, remaining, isShort };
+}
