@@ -1,0 +1,29 @@
+import { ScrollView } from 'react-native';
+
+import { Column } from '../ui/Flex.js';
+import { IconTile } from '../ui/IconTile.js';
+import { Text } from '../ui/Text.js';
+
+const CONTENT = { flexGrow: 1, justifyContent: 'center', gap: 20, padding: 32 };
+
+/** Fills a screen's body with an `icon` or an `illustration`. `children` are its actions. */
+export function EmptyState({ icon, tone = 'warning', illustration, title, message, children }) {
+  return (
+    <ScrollView contentContainerStyle={CONTENT} keyboardShouldPersistTaps="handled">
+      {illustration ?? (
+        <Column align="center">
+          <IconTile icon={icon} tone={tone} size={80} />
+        </Column>
+      )}
+      <Column gap={8}>
+        <Text variant="title" align="center" role="heading">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </Column>
+      <Column gap={12}>{children}</Column>
+    </ScrollView>
+  );
+}

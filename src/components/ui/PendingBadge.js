@@ -1,0 +1,10 @@
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+
+import { useIsPending } from '../../hooks/useIsPending.js';
+import { Badge } from './Badge.js';
+
+/** Shows while a queued change affects the record with this id. */
+export function PendingBadge({ id }) {
+  const isPending = useIsPending(id);
+  return isPending ? <Badge label="Pending" icon={faCloudArrowUp} tone="warning" /> : null;
+}

@@ -1,0 +1,5 @@
+import { useTheme } from 'styled-components/native';
+
+export function useColors() {
+  return useTheme().colors;
+}

@@ -1,0 +1,46 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getErrorMessage } from '../domain/errorMessages.js';
+import { useDevice } from './useDevice.js';
+
+/**
+ * react-hook-form's useForm for a valibot schema, with these additions:
+ * - `save(onValid)` validates, then awaits onValid(schemaOutput). A rejection becomes `saveError`.
+ *   After a success, further calls do nothing, so a second tap cannot create a second record.
+ * - `restart(values)` resets the form and allows another save.
+ * - `hasStartedSaving()` tells whether leaving the form would lose nothing.
+ */
+export function useValidatedForm({ schema, defaultValues }) {
+  const form = useForm({ defaultValues, resolver: valibotResolver(schema) });
+  const { haptics } = useDevice();
+  const isLockedRef = useRef(false);
+  const [saveError, setSaveError] = useState(null);
+
+  function unlockForm() {
+    isLockedRef.current = false;
+  }
+
+  async function save(onValid) {
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
+    setSaveError(null);
+    try {
+      await form.handleSubmit(async (values) => {
+        await onValid(values);
+        haptics.notifySuccess();
+      }, unlockForm)();
+    } catch (error) {
+      unlockForm();
+      setSaveError(getErrorMessage(error));
+    }
+  }
+
+  function restart(values) {
+    form.reset(values);
+    unlockForm();
+  }
+
+  return { ...form, save, saveError, restart, hasStartedSaving: () => isLockedRef.current };
+}
