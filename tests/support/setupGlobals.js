@@ -1,0 +1,3 @@
+import { installTextDecoder } from '../../src/domain/import/installTextDecoder.js';
+
+installTextDecoder();
