@@ -29,19 +29,27 @@ export function editRecord(record, changes, { userId, editedAt }) {
   return { ...record, ...changes, updatedAt: editedAt, editedAt, editedBy: userId };
 }
 
-/** True when the update conflicts with a later edit of `record`, so the server refuses it whole. */
-export function isSuperseded(record, { changes, previousValues = {} }, { editedAt }) {
+/** True when an update conflicts with a later edit of its record, so the server refuses it whole. */
+export function isSuperseded(
+  replica,
+  collection,
+  { id, changes, previousValues = {} },
+  { editedAt },
+) {
+  const record = getRecord(replica, collection, id);
+  // A vehicle's mileage is derived, and derived values never conflict.
+  const canConflict = (field) => collection !== 'vehicles' || field !== 'mileage';
   const hasConflict = (field) =>
     field in previousValues &&
     !areValuesEqual(record[field], previousValues[field]) &&
     !areValuesEqual(record[field], changes[field]);
-  return editedAt < record.editedAt && Object.keys(changes).some(hasConflict);
+  return editedAt < record.editedAt && Object.keys(changes).filter(canConflict).some(hasConflict);
 }
 
 /** Returns the record that an update changes, or undefined when it is missing or superseded. */
 export function findUpdateTarget(replica, collection, payload, context) {
   const record = getRecord(replica, collection, payload.id);
-  return record && !isSuperseded(record, payload, context) ? record : undefined;
+  return record && !isSuperseded(replica, collection, payload, context) ? record : undefined;
 }
 
 const LINK_CHECKS = Object.entries({

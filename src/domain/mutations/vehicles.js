@@ -75,7 +75,7 @@ function setMileage(replica, { id, mileage, excludedServiceEntryIds }, { editedA
 }
 
 function updateVehicle(replica, payload, context) {
-  // A mileage reading is not an edit: it never conflicts and leaves `editedAt` alone.
+  // A mileage reading is not an edit: it leaves `editedAt` alone.
   const { mileage, excludedServiceEntryIds, ...changes } = payload.changes;
   if (changes.specs) changes.specOrder ??= Object.keys(changes.specs);
   const edit = { ...payload, changes };

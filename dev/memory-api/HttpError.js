@@ -1,0 +1,13 @@
+/** Thrown by a route to answer with the API's error format. */
+export class HttpError extends Error {
+  constructor(status, code, fields) {
+    super(`Request refused with ${status} ${code}`);
+    this.response = { status, body: { error: { code, message: this.message, fields } } };
+  }
+}
+
+/** Returns `value`, or answers 404 when it is missing. */
+export function requireFound(value) {
+  if (!value) throw new HttpError(404, 'not_found');
+  return value;
+}
