@@ -1,0 +1,5 @@
+//! The activity feed: one event for each write that changed something.
+
+mod event;
+
+pub use event::{Action, Entity, Event, FieldChange, Subject, format_count, insert_event};
