@@ -96,6 +96,12 @@ export function formatTime(timestamp) {
   return format(parseISO(timestamp), 'h:mm a');
 }
 
+/** "6:40 PM" today, otherwise "Mar 6, 6:40 PM". */
+export function formatMoment(timestamp) {
+  const time = formatTime(timestamp);
+  return isToday(parseISO(timestamp)) ? time : `${formatDate(timestamp)}, ${time}`;
+}
+
 /** "just now", "2 min ago", "3 hr ago", "yesterday", or the date. */
 export function formatRelativeTime(timestamp) {
   const date = parseISO(timestamp);

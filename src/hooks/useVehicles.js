@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 
+import { compareStrings } from '../domain/compareStrings.js';
 import { useRecords } from './useRecords.js';
 
 function compareByCreation(first, second) {
-  return `${first.createdAt}${first.id}` < `${second.createdAt}${second.id}` ? -1 : 1;
+  return compareStrings(first.createdAt, second.createdAt) || compareStrings(first.id, second.id);
 }
 
 /** The garage's vehicles in the order that they were added. */

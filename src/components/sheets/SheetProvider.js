@@ -22,6 +22,7 @@ export function SheetProvider({ children }) {
     }
     return {
       openSheet,
+      dismissSheets: () => setSheets([]),
       confirmAction: (contentProps) => openSheet(ConfirmSheet, contentProps),
       chooseOption: (contentProps) => openSheet(ChoiceSheet, contentProps),
     };

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getVehicleDescription, getVehicleName } from '../../domain/format.js';
+import { Chevron, ListRow } from '../cards/ListRow.js';
+import { VehicleThumbnail } from './VehicleImage.js';
+
+/** A row that opens the vehicle. */
+export function VehicleRow({ vehicle }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={getVehicleName(vehicle)}
+      subtitle={getVehicleDescription(vehicle)}
+      leading={<VehicleThumbnail vehicle={vehicle} />}
+      trailing={<Chevron />}
+      onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { Column, Row } from '../../components/ui/Flex.js';
+import { Text } from '../../components/ui/Text.js';
+import {
+  formatInteger,
+  getVehicleDescription,
+  getVehicleName,
+  joinDetails,
+} from '../../domain/format.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
+
+export function MileageFigure({ vehicle }) {
+  return (
+    <Text variant="figure" color="onHeader" style={{ flexShrink: 0 }}>
+      {formatInteger(vehicle.mileage)}
+      <Text variant="secondary" color="onHeaderMuted">
+        {` ${vehicle.mileageUnit}`}
+      </Text>
+    </Text>
+  );
+}
+
+/** The name and description under a vehicle's image. `children` sit beside them where they fit. */
+export function VehicleCaption({ vehicle, nameVariant = 'title', children }) {
+  const isCompact = useIsCompact();
+
+  return (
+    <Row
+      shouldWrap={isCompact}
+      style={{ columnGap: 12, paddingHorizontal: 18, paddingTop: 10, paddingBottom: 14 }}
+    >
+      <Column style={isCompact ? { width: '100%' } : { flex: 1 }}>
+        <Text variant={nameVariant} color="onHeader" numberOfLines={3}>
+          {getVehicleName(vehicle)}
+        </Text>
+        <Text variant="secondary" color="onHeaderMuted" numberOfLines={3}>
+          {joinDetails(getVehicleDescription(vehicle), vehicle.class)}
+        </Text>
+      </Column>
+      {children}
+    </Row>
+  );
+}
