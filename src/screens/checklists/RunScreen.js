@@ -1,0 +1,140 @@
+import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+
+import { ListRow } from '../../components/cards/ListRow.js';
+import { GarageScreen } from '../../components/layout/GarageScreen.js';
+import { GroupedList } from '../../components/layout/GroupedList.js';
+import { Footer } from '../../components/layout/Footer.js';
+import { Header } from '../../components/layout/Header.js';
+import { RemovedScreen } from '../../components/states/RemovedScreen.js';
+import { MemberAvatar } from '../../components/ui/Avatar.js';
+import { Button } from '../../components/ui/Button.js';
+import { CheckMark } from '../../components/ui/Checkbox.js';
+import { Row } from '../../components/ui/Flex.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { Notice } from '../../components/ui/Notice.js';
+import { ProgressBar } from '../../components/ui/ProgressBar.js';
+import { Text } from '../../components/ui/Text.js';
+import { countDoneSteps } from '../../domain/checklists/runs.js';
+import {
+  formatCount,
+  formatMoment,
+  getMemberName,
+  getNumberedVehicleName,
+  joinDetails,
+} from '../../domain/format.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useGarage } from '../../hooks/useGarage.js';
+import { useMenu } from '../../hooks/useMenu.js';
+import { useQuickSubmit } from '../../hooks/useQuickSubmit.js';
+import { useRecord } from '../../hooks/useRecord.js';
+
+function StepRow({ runId, step }) {
+  const { canEdit } = useGarage();
+  const submit = useQuickSubmit();
+  const member = useRecord('members', step.doneBy);
+  const subtitle = step.done
+    ? joinDetails(getMemberName(member), formatMoment(step.doneAt))
+    : undefined;
+
+  const checkboxProps = canEdit && {
+    role: 'checkbox',
+    label: step.text,
+    accessibilityHint: subtitle,
+    'aria-checked': step.done,
+    onPress: () => submit('checklistRun/setStep', { id: runId, index: step.id, done: !step.done }),
+  };
+
+  return (
+    <ListRow
+      title={step.text}
+      titleColor={step.done ? 'textMuted' : 'text'}
+      subtitle={subtitle}
+      leading={
+        // As high as two lines, so that a tick does not move the next step from under the thumb.
+        <Row style={{ height: 42 }}>
+          <CheckMark isChecked={step.done} size={32} />
+        </Row>
+      }
+      trailing={step.done && <MemberAvatar userId={step.doneBy} />}
+      {...checkboxProps}
+    />
+  );
+}
+
+function RunMenuButton({ run }) {
+  const openMenu = useMenu();
+  const deleteRecord = useConfirmedDelete();
+
+  function deleteRun() {
+    const message = `It goes with its ${formatCount(countDoneSteps(run), 'tick')}. The checklist itself stays.`;
+    return deleteRecord({
+      type: 'checklistRun/delete',
+      id: run.id,
+      title: 'Delete this run?',
+      message,
+    });
+  }
+
+  const actions = [
+    { label: 'Delete run', icon: faTrashCan, isDestructive: true, onPress: deleteRun },
+  ];
+  return (
+    <IconButton
+      icon={faEllipsis}
+      label="More"
+      onPress={() => openMenu({ title: run.name, actions })}
+    />
+  );
+}
+
+function RunHeader({ run }) {
+  const { canEdit } = useGarage();
+  const vehicle = useRecord('vehicles', run.vehicleId);
+  const doneCount = countDoneSteps(run);
+
+  return (
+    <Header leading="back" title={run.name} actions={canEdit && <RunMenuButton run={run} />}>
+      <Row justify="space-between" gap={12}>
+        <Text variant="secondary" color="onHeaderMuted" numberOfLines={2}>
+          {joinDetails(getNumberedVehicleName(vehicle), `started ${formatMoment(run.startedAt)}`)}
+        </Text>
+        <Text variant="figure" color="onHeader" style={{ flexShrink: 0 }}>
+          {doneCount}
+          <Text variant="secondary" color="onHeaderMuted">{` of ${run.items.length}`}</Text>
+        </Text>
+      </Row>
+      <ProgressBar
+        label="Steps done"
+        fraction={doneCount / run.items.length}
+        color="accent"
+        trackColor="headerRaised"
+      />
+    </Header>
+  );
+}
+
+export function RunScreen({ navigation, route }) {
+  const run = useRecord('checklistRuns', route.params.runId);
+  if (!run) return <RemovedScreen recordName="run" />;
+
+  const steps = run.items.map((step, index) => ({ ...step, id: index }));
+  const footer = run.completedAt && (
+    <Footer>
+      <Notice
+        tone="success"
+        message={`Every step is done. Finished ${formatMoment(run.completedAt)}.`}
+      />
+      <Button label="Done" onPress={() => navigation.goBack()} />
+    </Footer>
+  );
+
+  return (
+    <GarageScreen header={<RunHeader run={run} />} footer={footer}>
+      <GroupedList
+        sections={[{ key: 'steps', items: steps }]}
+        renderRow={(step) => <StepRow runId={run.id} step={step} />}
+      />
+    </GarageScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { Chip } from '../../components/ui/Chip.js';
+import { Row } from '../../components/ui/Flex.js';
+import { ChecklistsSegment } from '../checklists/ChecklistsSegment.js';
+import { TodoSegment } from './TodoSegment.js';
+
+const SEGMENT_LABELS = { todo: 'To-do', checklists: 'Checklists' };
+
+/** The segment and the filters are route params, so that other screens can open a given list. */
+export function TasksTab({ navigation, route }) {
+  const { segment = 'todo', scope = 'all', vehicleId = null } = route.params ?? {};
+
+  const segmentControl = (
+    <Row role="radiogroup" aria-label="List" gap={8}>
+      {Object.entries(SEGMENT_LABELS).map(([value, label]) => (
+        <Chip
+          key={value}
+          label={label}
+          isSelected={value === segment}
+          onPress={() => navigation.setParams({ segment: value })}
+        />
+      ))}
+    </Row>
+  );
+
+  if (segment === 'checklists') return <ChecklistsSegment segmentControl={segmentControl} />;
+  return (
+    <TodoSegment
+      segmentControl={segmentControl}
+      scope={scope}
+      vehicleId={vehicleId}
+      onChangeFilter={(filter) => navigation.setParams(filter)}
+    />
+  );
+}
