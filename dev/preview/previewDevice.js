@@ -8,6 +8,7 @@ import { pickers } from '../../src/device/pickers.js';
 import { CameraView } from './CameraView.js';
 import { DatePicker } from './DatePicker.js';
 import { files, sharing } from './files.js';
+import { links } from './links.js';
 import { network } from './network.js';
 import { secrets, storage } from './storage.js';
 import { SETTING_KEYS } from './storageNames.js';
@@ -26,6 +27,7 @@ export const previewDevice = {
   haptics: { notifyTick() {}, notifySuccess() {} },
   images,
   lifecycle,
+  links,
   network,
   // Simulates a user who grants the permission in the phone's settings.
   openSettings: async () => localStorage.removeItem(SETTING_KEYS.isPermissionDenied),

@@ -13,7 +13,7 @@ function formatCalendarDate(date) {
   return formatISO(date, { representation: 'date' });
 }
 
-function AndroidDatePicker({ value, onSelect, onCancel }) {
+export function AndroidDatePicker({ value, onSelect, onCancel }) {
   const handleSelect = useEffectEvent((date) => onSelect(formatCalendarDate(date)));
   const handleCancel = useEffectEvent(() => onCancel());
 
@@ -32,7 +32,7 @@ function AndroidDatePicker({ value, onSelect, onCancel }) {
   return null;
 }
 
-function IosDatePicker({ value, onSelect }) {
+export function IosDatePicker({ value, onSelect }) {
   const colors = useColors();
   // Turning the month and year wheels also changes the value, so a change is not yet a selection.
   const [draftDate, setDraftDate] = useState(() => parseISO(value));

@@ -10,6 +10,7 @@ import { getCurrency } from './getCurrency.js';
 import { haptics } from './haptics.js';
 import { images } from './images.js';
 import { lifecycle } from './lifecycle.js';
+import { links } from './links.js';
 import { network } from './network.js';
 import { pickers } from './pickers.js';
 import { secrets } from './secrets.js';
@@ -26,6 +27,7 @@ export const device = {
   haptics,
   images,
   lifecycle,
+  links,
   network,
   openSettings,
   pickers,
