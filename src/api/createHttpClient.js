@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
 
 import { ApiError } from './ApiError.js';
 import { createIdleTimeout } from './createIdleTimeout.js';
@@ -17,7 +17,7 @@ function isApiResponse({ status, data }) {
 
 /** Sends one request. Every failure is an ApiError. */
 export function createHttpClient({ apiUrl, adapter, onReachabilityChange }) {
-  const client = axios.create({ baseURL: apiUrl, adapter, validateStatus: () => true });
+  const client = createAxios({ baseURL: apiUrl, adapter, validateStatus: () => true });
 
   async function fetchResponse({ method, path, body, params, headers, signal, onUploadProgress }) {
     const timeout = createIdleTimeout(IDLE_TIMEOUT_MS, signal);

@@ -24,12 +24,12 @@ export function usePhotoUri(photo, variant) {
       .getPhotoUri({ id, garageId }, variant)
       .catch(() => null)
       .then((localUri) => {
-        if (isCurrent && localUri !== uri) setResult({ id, uri: localUri });
+        if (isCurrent && localUri) setResult({ id, uri: localUri });
       });
     return () => {
       isCurrent = false;
     };
-  }, [engine, id, garageId, variant, uri, isOffline, retryKey]);
+  }, [engine, id, garageId, variant, isOffline, retryKey]);
 
   return uri;
 }

@@ -12,7 +12,7 @@ import {
   isSnapshotKey,
 } from './keys.js';
 
-const MAX_JOURNAL_LENGTH = 100;
+const MAX_JOURNAL_LENGTH = 50;
 
 const pullSchema = v.object({
   sequence: v.number(),
