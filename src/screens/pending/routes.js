@@ -1,0 +1,3 @@
+import { PendingChangesScreen } from './PendingChangesScreen.js';
+
+export const pendingRoutes = [{ name: 'PendingChanges', component: PendingChangesScreen }];
