@@ -1,4 +1,4 @@
-import { MAX_CSV_BYTES } from '../limits.js';
+import { MAX_CSV_BYTES, MAX_IMPORT_ROWS } from '../limits.js';
 import { ImportFileError } from './ImportFileError.js';
 
 const WORKBOOK_EXTENSION = /\.(xls[xmb]?|ods|numbers)$/i;
@@ -36,6 +36,18 @@ export function checkIsText(text) {
     throw new ImportFileError(
       'not_text',
       'This isn’t a CSV file. It may be an Excel workbook or a picture under another name. Save your sheet as CSV and choose that file.',
+    );
+  }
+}
+
+export function checkRowCount(rows) {
+  if (rows.length === 0) {
+    throw new ImportFileError('no_rows', 'This file has column names but no rows under them.');
+  }
+  if (rows.length > MAX_IMPORT_ROWS) {
+    throw new ImportFileError(
+      'too_many_rows',
+      'This file has more than 2,000 rows. Split it and import each piece.',
     );
   }
 }

@@ -1,3 +1,4 @@
+import { checkRowCount } from './fileChecks.js';
 import { ImportFileError } from './ImportFileError.js';
 
 // The API's 4 MB limit on an import body, less 1 KB for the fields beside `rows`.
@@ -19,6 +20,7 @@ export function countRows(rows, status) {
 
 /** The `rows` of an import request. Throws ImportFileError when the API would refuse their size. */
 export function buildRequestRows(importedRows, createId) {
+  checkRowCount(importedRows);
   const rows = importedRows.map(({ rowNumber, values }) => ({
     id: createId(),
     rowNumber,

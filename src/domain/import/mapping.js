@@ -53,6 +53,19 @@ export function countKnownHeaders(cells, fields) {
   return Object.values(mapping).filter((columnIndex) => columnIndex !== null).length;
 }
 
+export function listMissingFields(fields, mapping) {
+  return fields.filter((field) => field.isRequired && mapping[field.key] === null);
+}
+
+/** The fields whose column is a guess, and the required fields that have none. */
+export function listUncertainFields(fields, mapping, headers) {
+  return fields.filter(({ key, header, isRequired }) =>
+    mapping[key] === null
+      ? isRequired
+      : normalizeHeader(headers[mapping[key]]) !== normalizeHeader(header),
+  );
+}
+
 function getColumnLetters(columnIndex) {
   const prefixIndex = Math.floor(columnIndex / ALPHABET_LENGTH) - 1;
   const letter = String.fromCharCode('A'.charCodeAt(0) + (columnIndex % ALPHABET_LENGTH));

@@ -1,6 +1,6 @@
 import { ensureString } from 'ensure-string';
 import { MAX_IMPORT_ROWS } from '../limits.js';
-import { checkFileMetadata, checkIsText } from './fileChecks.js';
+import { checkFileMetadata, checkIsText, checkRowCount } from './fileChecks.js';
 import { findHeader } from './findHeader.js';
 import { ImportFileError } from './ImportFileError.js';
 import { parseRows } from './parseRows.js';
@@ -14,18 +14,6 @@ function normalizeText(text) {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\u00A0\u202F]/g, ' ')
     .normalize('NFC');
-}
-
-function checkRowCount(rows) {
-  if (rows.length === 0) {
-    throw new ImportFileError('no_rows', 'This file has column names but no rows under them.');
-  }
-  if (rows.length > MAX_IMPORT_ROWS) {
-    throw new ImportFileError(
-      'too_many_rows',
-      'This file has more than 2,000 rows. Split it and import each piece.',
-    );
-  }
 }
 
 /**
@@ -57,7 +45,5 @@ export function readTable({ name, bytes }, fields) {
 
 /** For a file without column names: returns `table` with its header as the first data row. */
 export function treatHeaderAsRow({ header, rows }) {
-  const allRows = [header, ...rows];
-  checkRowCount(allRows);
-  return { header: { rowNumber: 0, cells: header.cells.map(() => '') }, rows: allRows };
+  return { header: { rowNumber: 0, cells: header.cells.map(() => '') }, rows: [header, ...rows] };
 }

@@ -2,7 +2,7 @@ import { buildUpdatePayload } from '../mutations/index.js';
 
 /**
  * The mutations that save the Part Form's `values`. `original` is the part when the form opened,
- * or undefined for a new part. An edited quantity is a recount; an untouched one sends nothing, so
+ * or null for a new part. An edited quantity is a recount; an untouched one sends nothing, so
  * what teammates have used meanwhile still counts.
  */
 export function buildPartMutations(original, values, createId) {
@@ -10,8 +10,7 @@ export function buildPartMutations(original, values, createId) {
     ...values,
     lifeUnit: values.lifeMileage === null ? null : values.lifeUnit,
   };
-  if (!original)
-    return [{ type: 'part/create', payload: { id: createId(), ...fields, qtyOnHand } }];
+  if (!original) return [{ type: 'part/create', payload: { ...fields, qtyOnHand } }];
 
   const update = buildUpdatePayload(original, fields);
   const mutations = update ? [{ type: 'part/update', payload: update }] : [];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildPart, buildShoppingItem } from '../../../tests/support/builders.js';
 import { estimateRestockCost, getPartSupply, getStockLevel, getStockRatio } from './supply.js';
 

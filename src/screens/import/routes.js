@@ -1,0 +1,3 @@
+import { ImportScreen } from './ImportScreen.js';
+
+export const importRoutes = [{ name: 'Import', component: ImportScreen, isModal: true }];
