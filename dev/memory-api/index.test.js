@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
 
 import { buildUser, buildVehicle } from '../../tests/support/builders.js';
 import { createMemoryApi } from './index.js';
@@ -19,7 +19,7 @@ beforeEach(() => {
     records: { vehicles: [vehicle] },
   });
   headers = { Authorization: `Bearer ${session.accessToken}` };
-  client = axios.create({ adapter: api.httpAdapter, headers });
+  client = createAxios({ adapter: api.httpAdapter, headers });
 });
 
 afterEach(() => api.close());

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 // Every result is a normalized string, as the API writes it: no exponent and no trailing zeros.
 

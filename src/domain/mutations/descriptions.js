@@ -1,3 +1,11 @@
+import { formatFullDate, formatInteger, getVehicleName } from '../format.js';
+import {
+  BODY_STYLE_LABELS,
+  MILEAGE_UNIT_LABELS,
+  PRIORITY_LABELS,
+  SERVICE_TYPE_LABELS,
+  SHOPPING_STATUS_LABELS,
+} from '../labels.js';
 import { getRecord } from '../replica/index.js';
 
 // The words for Pending Changes. Fields without a label, such as ids, are not shown.
@@ -52,19 +60,21 @@ const FIELD_LABELS = {
   notes: 'Notes',
 };
 
-function formatOption(option) {
-  return option[0].toUpperCase() + option.slice(1).replace('_', ' ');
-}
-
 function formatPartRow({ name, partId, quantity }, replica) {
   return `${quantity} × ${name ?? getRecord(replica, 'parts', partId)?.name ?? 'Deleted part'}`;
 }
 
 const FIELD_FORMATTERS = {
-  bodyStyle: formatOption,
-  type: formatOption,
-  status: formatOption,
-  priority: formatOption,
+  bodyStyle: (bodyStyle) => BODY_STYLE_LABELS[bodyStyle],
+  mileageUnit: (unit) => MILEAGE_UNIT_LABELS[unit],
+  lifeUnit: (unit) => MILEAGE_UNIT_LABELS[unit],
+  type: (type) => SERVICE_TYPE_LABELS[type],
+  status: (status) => SHOPPING_STATUS_LABELS[status],
+  priority: (priority) => PRIORITY_LABELS[priority],
+  date: formatFullDate,
+  dueDate: formatFullDate,
+  mileage: formatInteger,
+  dueMileage: formatInteger,
   items: (steps) => steps.join('\n'),
   parts: (rows, replica) => rows.map((row) => formatPartRow(row, replica)).join('\n'),
   specs: (specs) =>
@@ -101,7 +111,7 @@ export function describeChanges(changes, replica) {
 /** "Edit part: Oil filter", or only `action` when `record` is missing or has no name. */
 export function formatTitle(action, record) {
   const name = record?.make
-    ? (record.nickname ?? `${record.year} ${record.make} ${record.model}`)
+    ? getVehicleName(record)
     : (record?.name ?? record?.title ?? record?.caption);
   return name ? `${action}: ${name}` : action;
 }

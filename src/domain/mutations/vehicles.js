@@ -89,10 +89,12 @@ function updateVehicle(replica, payload, context) {
 
 /** Stock is left alone: the vehicle's service parts were used. */
 function deleteVehicle(replica, { id }) {
-  const serviceParts = listRecordsBy(replica, 'serviceEntries', 'vehicleId', id).flatMap((entry) =>
+  const entries = listRecordsBy(replica, 'serviceEntries', 'vehicleId', id);
+  const serviceParts = entries.flatMap((entry) =>
     listRecordsBy(replica, 'serviceParts', 'serviceEntryId', entry.id),
   );
   let next = removeRecords(replica, 'serviceParts', serviceParts);
+  for (const entry of entries) next = unlinkRecordsBy(next, 'tasks', 'serviceEntryId', entry.id);
   for (const collection of ['serviceEntries', 'photos', 'tasks', 'checklistRuns']) {
     next = deleteRecordsBy(next, collection, 'vehicleId', id);
   }

@@ -42,11 +42,4 @@ export class BucketMap {
     this.#values ??= [].concat(...this.buckets.map((bucket) => Array.from(bucket.values())));
     return this.#values;
   }
-
-  /** Returns `{ index, values }` for each bucket that is not shared with `previousMap`. */
-  listChangedBuckets(previousMap) {
-    return this.buckets.flatMap((bucket, index) =>
-      bucket === previousMap.buckets[index] ? [] : { index, values: Array.from(bucket.values()) },
-    );
-  }
 }

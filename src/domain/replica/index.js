@@ -73,18 +73,6 @@ export function serializeReplica(replica) {
   );
 }
 
-/**
- * Returns `{ collection, index, records }` for each chunk that differs from `previousReplica`. A
- * record stays in one chunk for life, so storing these persists an edit without the whole garage.
- */
-export function listChangedChunks(previousReplica, replica) {
-  return COLLECTIONS.flatMap((collection) =>
-    replica[collection].records
-      .listChangedBuckets(previousReplica[collection].records)
-      .map(({ index, values }) => ({ collection, index, records: values })),
-  );
-}
-
 function writeChanges(replica, collection, changes) {
   if (changes.size === 0) return replica;
   return { ...replica, [collection]: updateTable(replica[collection], changes) };

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { SHOPPING_STATUS_LABELS } from '../labels.js';
 import {
   defineOptionalText,
   defineRequiredText,
@@ -11,7 +12,7 @@ import { costField, defineDecimal, defineInteger, quantityField } from './number
 import { MILEAGE_UNITS } from './vehicleSchemas.js';
 
 /** In the order in which an item moves through them. */
-export const SHOPPING_STATUSES = ['needed', 'ordered', 'picked_up', 'bought'];
+export const SHOPPING_STATUSES = Object.keys(SHOPPING_STATUS_LABELS);
 
 export const partSchema = v.object({
   name: defineRequiredText('Enter the part’s name.'),

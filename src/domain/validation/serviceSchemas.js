@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { SERVICE_TYPE_LABELS } from '../labels.js';
 import {
   defineOptionalText,
   defineRequiredText,
@@ -12,7 +13,7 @@ import {
 } from './fields.js';
 import { costField, defineInteger, mileageField, quantityField } from './numberFields.js';
 
-export const SERVICE_TYPES = ['oil', 'brakes', 'tech_prep', 'suspension', 'engine', 'other'];
+export const SERVICE_TYPES = Object.keys(SERVICE_TYPE_LABELS);
 
 export const servicePartSchema = v.object({
   id: optionalIdField,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { PRIORITY_LABELS } from '../labels.js';
 import { MAX_REPEAT_MONTHS } from '../limits.js';
 import {
   defineOptionalText,
@@ -11,7 +12,7 @@ import {
 } from './fields.js';
 import { defineInteger, quantityField } from './numberFields.js';
 
-export const TASK_PRIORITIES = ['low', 'normal', 'high'];
+export const TASK_PRIORITIES = Object.keys(PRIORITY_LABELS);
 
 const taskPartSchema = v.object({
   partId: defineRequiredText('Choose a part.'),

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { BODY_STYLE_LABELS, MILEAGE_UNIT_LABELS } from '../labels.js';
 import { MAX_RACE_NUMBER_LENGTH, MIN_VEHICLE_YEAR } from '../limits.js';
 import {
   allowBlank,
@@ -11,8 +12,8 @@ import {
 } from './fields.js';
 import { defineInteger, mileageField } from './numberFields.js';
 
-export const BODY_STYLES = ['coupe', 'hatchback', 'roadster', 'sedan', 'truck'];
-export const MILEAGE_UNITS = ['mi', 'km', 'h'];
+export const BODY_STYLES = Object.keys(BODY_STYLE_LABELS);
+export const MILEAGE_UNITS = Object.keys(MILEAGE_UNIT_LABELS);
 
 function getMaxVehicleYear() {
   return new Date().getUTCFullYear() + 1;
