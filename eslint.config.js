@@ -7,7 +7,7 @@ const ALLOWED_IMPORTS = {
   domain: [],
   theme: [],
   api: ['domain'],
-  reports: ['domain'],
+  reports: ['domain', 'theme'],
   store: ['domain'],
   sync: ['api', 'domain', 'store'],
   hooks: ['components', 'domain', 'store', 'theme'],
