@@ -10,6 +10,7 @@ import { useDevice } from './useDevice.js';
  * - `save(onValid)` validates, then awaits onValid(schemaOutput). A rejection becomes `saveError`.
  *   After a success, further calls do nothing, so a second tap cannot create a second record.
  * - `restart(values)` resets the form and allows another save.
+ * - `abandon(leave)` calls `leave`, which may leave the screen without "Discard changes?".
  * - `hasStartedSaving()` tells whether leaving the form would lose nothing.
  */
 export function useValidatedForm({ schema, defaultValues }) {
@@ -42,5 +43,17 @@ export function useValidatedForm({ schema, defaultValues }) {
     unlockForm();
   }
 
-  return { ...form, save, saveError, restart, hasStartedSaving: () => isLockedRef.current };
+  function abandon(leave) {
+    isLockedRef.current = true;
+    return leave();
+  }
+
+  return {
+    ...form,
+    save,
+    saveError,
+    restart,
+    abandon,
+    hasStartedSaving: () => isLockedRef.current,
+  };
 }

@@ -42,15 +42,16 @@ export function VehicleSwitcher({ label, selectedId, onSelect, children }) {
   );
 }
 
-/** The Header of each vehicle tab. Switching changes the parent route, so the tab stays. */
+/** The Header of each vehicle screen. Switching changes the stack's route, so a tab stays. */
 export function VehicleHeader({ vehicle, actions, children }) {
   const navigation = useNavigation();
 
+  const stackNavigation = navigation.getParent() ?? navigation;
   const switcher = (
     <VehicleSwitcher
       label={`Switch vehicle: ${getVehicleName(vehicle)}`}
       selectedId={vehicle.id}
-      onSelect={(vehicleId) => navigation.getParent().setParams({ vehicleId, screen: undefined })}
+      onSelect={(vehicleId) => stackNavigation.setParams({ vehicleId, screen: undefined })}
     >
       <Text variant="bodyStrong" color="onHeader" numberOfLines={1}>
         {getNumberedVehicleName(vehicle)}
