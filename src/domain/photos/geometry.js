@@ -3,7 +3,7 @@
  * of the upright source image.
  */
 
-const MAX_LONG_EDGE = 2048;
+import { MAX_PHOTO_EDGE_PIXELS } from '../limits.js';
 
 /** The smallest crop edge, as a fraction of the image's short edge. */
 const MIN_CROP_FRACTION = 0.2;
@@ -81,11 +81,11 @@ function roundCrop(crop, imageSize) {
 
 /**
  * Returns `{ crop, size }` in whole pixels. `size` is the crop scaled down to a long edge of
- * 2048 px; a smaller crop is never scaled up.
+ * MAX_PHOTO_EDGE_PIXELS; a smaller crop is never scaled up.
  */
 export function buildImageTransform(selectedCrop, imageSize) {
   const crop = roundCrop(selectedCrop, imageSize);
-  const scale = Math.min(1, MAX_LONG_EDGE / Math.max(crop.width, crop.height));
+  const scale = Math.min(1, MAX_PHOTO_EDGE_PIXELS / Math.max(crop.width, crop.height));
   const scaleEdge = (edge) => Math.max(1, Math.round(edge * scale));
   return { crop, size: { width: scaleEdge(crop.width), height: scaleEdge(crop.height) } };
 }

@@ -1,0 +1,31 @@
+import { FormSheet } from '../../../components/forms/FormSheet.js';
+import { TextField } from '../../../components/forms/TextField.js';
+import { buildUpdatePayload } from '../../../domain/mutations/index.js';
+import { photoSchema } from '../../../domain/validation/index.js';
+import { useSubmit } from '../../../hooks/useSubmit.js';
+import { useValidatedForm } from '../../../hooks/useValidatedForm.js';
+
+export function CaptionSheet({ title, photo, onClose }) {
+  const submit = useSubmit();
+  const form = useValidatedForm({
+    schema: photoSchema,
+    defaultValues: { caption: photo.caption ?? '' },
+  });
+
+  async function saveCaption(values) {
+    const payload = buildUpdatePayload(photo, values);
+    if (payload) await submit('photo/update', payload);
+    onClose();
+  }
+
+  return (
+    <FormSheet title={title} form={form} onSave={saveCaption}>
+      <TextField
+        name="caption"
+        label="Caption"
+        placeholder="Optional"
+        onSubmitEditing={() => form.save(saveCaption)}
+      />
+    </FormSheet>
+  );
+}
