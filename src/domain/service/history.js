@@ -1,8 +1,4 @@
-/** Compares ISO dates, ISO timestamps or ids, which all sort by code unit. */
-function compareStrings(left, right) {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
-}
+import { compareStrings } from '../compareStrings.js';
 
 /** Orders service entries or service parts by date, mileage and creation time, all descending. */
 export function compareNewestFirst(left, right) {

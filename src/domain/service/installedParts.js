@@ -20,13 +20,13 @@ export function getWear(servicePart, part, vehicle) {
 }
 
 /** Service parts with the same key replace each other. An unlinked part is identified by name. */
-function getReplacementKey({ partId, name, position }) {
+export function getReplacementKey({ partId, name, position }) {
   return `${partId ?? normalizeSearchText(name)}\n${position ? normalizeSearchText(position) : ''}`;
 }
 
 /**
  * Returns the service parts of `vehicle`, newest first, as
- * `{ servicePart, part, isInstalled, replacement, wear }`. `part` is the linked inventory part and
+ * `{ id, servicePart, part, isInstalled, replacement, wear }`. `part` is the linked inventory part and
  * `replacement` the next service part of the same part and position; either can be null. Only an
  * installed part has `wear`. The three lists may hold the whole garage's records.
  */
@@ -44,7 +44,7 @@ export function listInstalledParts({ vehicle, entries, serviceParts, parts }) {
     const part = partsById.get(servicePart.partId) ?? null;
     const isInstalled = !replacement && !servicePart.isRemoved;
     const wear = isInstalled ? getWear(servicePart, part, vehicle) : null;
-    const item = { servicePart, part, isInstalled, replacement, wear };
+    const item = { id: servicePart.id, servicePart, part, isInstalled, replacement, wear };
     newerItemsByKey.set(key, item);
     return item;
   });

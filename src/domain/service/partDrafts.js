@@ -1,4 +1,5 @@
 import { sortServiceParts } from './history.js';
+import { getReplacementKey } from './installedParts.js';
 
 /**
  * A service part in a form. It has the API's fields and values, except that `date` and `mileage`
@@ -49,9 +50,9 @@ export function createPartDraft({ id, part = null, ...values }) {
  * Returns new drafts for "Same as last time". A linked part takes the inventory's current name and
  * price. Notes, dates and the stock switch described the earlier job and are not copied.
  */
-export function copyPartDrafts(serviceParts, partsById, createId) {
+export function copyPartDrafts(serviceParts, parts, createId) {
   return sortServiceParts(serviceParts).map(({ partId, name, quantity, cost, position }) => {
-    const part = partsById.get(partId);
+    const part = parts.find(({ id }) => id === partId);
     return createPartDraft({
       id: createId(),
       part,
@@ -73,4 +74,16 @@ export function mergePartValues(draft, values, entry) {
     return values[field] === entry[field] ? null : values[field];
   };
   return { ...draft, ...values, date: resolveField('date'), mileage: resolveField('mileage') };
+}
+
+/** Replaces the draft that has the id of `draft`, or appends `draft`. */
+export function putPartDraft(drafts, draft) {
+  if (!drafts.some(({ id }) => id === draft.id)) return [...drafts, draft];
+  return drafts.map((existingDraft) => (existingDraft.id === draft.id ? draft : existingDraft));
+}
+
+/** Appends each of `copies` whose part and position `drafts` does not have yet. */
+export function appendMissingDrafts(drafts, copies) {
+  const keys = new Set(drafts.map(getReplacementKey));
+  return [...drafts, ...copies.filter((copy) => !keys.has(getReplacementKey(copy)))];
 }

@@ -1,11 +1,15 @@
 import { buildPart, buildServicePart } from '../../../tests/support/builders.js';
-import { copyPartDrafts, createPartDraft, mergePartValues } from './partDrafts.js';
+import {
+  appendMissingDrafts,
+  copyPartDrafts,
+  createPartDraft,
+  mergePartValues,
+} from './partDrafts.js';
 
 describe('copyPartDrafts', () => {
   const filter = buildPart({ id: 'filter', name: 'Oil filter', unitCost: '9.5' });
-  const partsById = new Map([[filter.id, filter]]);
   const copyPart = (values) =>
-    copyPartDrafts([buildServicePart(values)], partsById, () => 'new-id')[0];
+    copyPartDrafts([buildServicePart(values)], [filter], () => 'new-id')[0];
 
   test('copies quantity and position, at the current price, without the earlier details', () => {
     const draft = copyPart({
@@ -60,4 +64,12 @@ describe('mergePartValues', () => {
 
     expect(merged).toMatchObject({ date: null, mileage: 900 });
   });
+});
+
+test('appendMissingDrafts keeps the rows in the form and adds no second copy of them', () => {
+  const typedRow = createPartDraft({ id: 'typed', name: 'Oil', quantity: '5' });
+  const washer = createPartDraft({ id: 'washer', name: 'Crush washer' });
+  const copies = [createPartDraft({ id: 'copy', name: 'Oil', quantity: '4' }), washer];
+
+  expect(appendMissingDrafts([typedRow], copies)).toEqual([typedRow, washer]);
 });

@@ -19,9 +19,22 @@ function getYear(date) {
   return date.slice(0, 4);
 }
 
-/** Returns the years that have an entry, oldest first, as `YYYY`. */
-export function listEntryYears(entries) {
-  return [...new Set(entries.map((entry) => getYear(entry.date)))].sort();
+/**
+ * Returns `{ label, periodUnit, periods }` for the last 12 months, for all time (by year), and for
+ * each year that has an entry, newest first.
+ */
+export function listSpendingRanges(entries, today) {
+  const years = [...new Set(entries.map((entry) => getYear(entry.date)))].sort();
+  const buildMonthRange = (label, date) => ({
+    label,
+    periodUnit: 'month',
+    periods: listTwelveMonths(date),
+  });
+  return [
+    buildMonthRange('Last 12 months', today),
+    { label: 'All time', periodUnit: 'year', periods: years },
+    ...years.map((year) => buildMonthRange(year, `${year}-12-01`)).reverse(),
+  ];
 }
 
 function sumCosts(costs) {

@@ -1,6 +1,6 @@
 import { buildServiceEntry, buildServicePart } from '../../../tests/support/builders.js';
 import { groupPartsByEntry } from './history.js';
-import { listEntryYears, listTwelveMonths, summarizeSpending } from './spending.js';
+import { listSpendingRanges, listTwelveMonths, summarizeSpending } from './spending.js';
 
 const entries = [
   { id: 'engine', date: '2025-12-31', type: 'engine', laborCost: '500' },
@@ -20,8 +20,15 @@ test('listTwelveMonths lists each month once when the date is the 31st', () => {
   );
 });
 
-test('listEntryYears lists each year once, oldest first', () => {
-  expect(listEntryYears(entries)).toEqual(['2025', '2026']);
+test('listSpendingRanges offers the last 12 months, all time, and each year with an entry', () => {
+  const ranges = listSpendingRanges(entries, '2026-03-31');
+
+  expect(ranges.map(({ label, periods }) => [label, periods[0], periods.at(-1)])).toEqual([
+    ['Last 12 months', '2025-04', '2026-03'],
+    ['All time', '2025', '2026'],
+    ['2026', '2026-01', '2026-12'],
+    ['2025', '2025-01', '2025-12'],
+  ]);
 });
 
 describe('summarizeSpending', () => {
