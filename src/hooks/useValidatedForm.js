@@ -7,13 +7,14 @@ import { useDevice } from './useDevice.js';
 
 /**
  * react-hook-form's useForm for a valibot schema, with these additions:
- * - `save(onValid)` validates, then awaits onValid(schemaOutput). A rejection becomes `saveError`.
+ * - `save(onValid)` validates, then awaits onValid(schemaOutput). A rejection becomes `saveError`,
+ *   worded by `messagesByCode` where the usual message does not fit the form.
  *   After a success, further calls do nothing, so a second tap cannot create a second record.
  * - `restart(values)` resets the form and allows another save.
  * - `abandon(leave)` calls `leave`, which may leave the screen without "Discard changes?".
  * - `hasStartedSaving()` tells whether leaving the form would lose nothing.
  */
-export function useValidatedForm({ schema, defaultValues }) {
+export function useValidatedForm({ schema, defaultValues, messagesByCode = {} }) {
   const form = useForm({ defaultValues, resolver: valibotResolver(schema) });
   const { haptics } = useDevice();
   const isLockedRef = useRef(false);
@@ -34,7 +35,7 @@ export function useValidatedForm({ schema, defaultValues }) {
       }, unlockForm)();
     } catch (error) {
       unlockForm();
-      setSaveError(getErrorMessage(error));
+      setSaveError(messagesByCode[error.code] ?? getErrorMessage(error));
     }
   }
 

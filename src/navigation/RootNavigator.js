@@ -10,6 +10,8 @@ import { useSession } from '../hooks/useSession.js';
 import { useSheets } from '../hooks/useSheets.js';
 import { useToast } from '../hooks/useToast.js';
 import { listRoutes } from './routes.js';
+import { useAppLinks } from './useAppLinks.js';
+import { usePasswordClearedNotice } from './usePasswordClearedNotice.js';
 
 const Stack = createStackNavigator();
 
@@ -49,6 +51,8 @@ export function RootNavigator() {
   const navigationTheme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
   useSyncNotices();
+  useAppLinks();
+  usePasswordClearedNotice();
 
   // No screen or sheet may outlive the user or the garage that it was opened for.
   const scopeKey = `${session.status}:${session.garageId}`;

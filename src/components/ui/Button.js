@@ -1,9 +1,7 @@
-import { ActivityIndicator } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { useColors } from '../../hooks/useColors.js';
-import { useIsSlow } from '../../hooks/useIsSlow.js';
 import { RADIUS } from '../../theme/tokens.js';
+import { DelayedSpinner } from './DelayedSpinner.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -28,8 +26,6 @@ const Frame = styled(Touchable)`
 
 /** While `isBusy` it ignores presses, and shows a spinner after 400 ms. */
 export function Button({ label, icon, variant = 'primary', isBusy, onPress, ...touchableProps }) {
-  const colors = useColors();
-  const isSlow = useIsSlow(isBusy);
   const palette = VARIANTS[variant];
 
   return (
@@ -40,8 +36,9 @@ export function Button({ label, icon, variant = 'primary', isBusy, onPress, ...t
       onPress={isBusy ? undefined : onPress}
       {...touchableProps}
     >
-      {isSlow && <ActivityIndicator aria-label="Working" color={colors[palette.content]} />}
-      {icon && !isSlow && <Icon icon={icon} color={palette.content} />}
+      <DelayedSpinner isBusy={isBusy} color={palette.content}>
+        {icon && <Icon icon={icon} color={palette.content} />}
+      </DelayedSpinner>
       <Text variant="bodyStrong" color={palette.content} align="center">
         {label}
       </Text>

@@ -1,0 +1,3 @@
+import { ActivityScreen } from './ActivityScreen.js';
+
+export const activityRoutes = [{ name: 'Activity', component: ActivityScreen }];

@@ -1,0 +1,49 @@
+import { FormScreen } from '../../components/forms/FormScreen.js';
+import { TextField } from '../../components/forms/TextField.js';
+import { garageSchema } from '../../domain/validation/index.js';
+import { useDevice } from '../../hooks/useDevice.js';
+import { useOfflineReason } from '../../hooks/useOfflineReason.js';
+import { useRuntime } from '../../hooks/useRuntime.js';
+import { useValidatedForm } from '../../hooks/useValidatedForm.js';
+import { CurrencyField } from './CurrencyField.js';
+
+/** Edits the route's `garage`, or creates one and opens it. */
+export function GarageFormScreen({ navigation, route }) {
+  const garage = route.params?.garage;
+  const { api, account } = useRuntime();
+  const { getCurrency } = useDevice();
+  const offlineReason = useOfflineReason(garage ? 'Changing the garage' : 'Creating a garage');
+  const form = useValidatedForm({
+    schema: garageSchema,
+    defaultValues: { name: garage?.name ?? '', currency: garage?.currency ?? getCurrency() },
+  });
+
+  async function createGarage(values) {
+    const { id } = await account.createGarage(values);
+    await account.openGarage(id);
+  }
+
+  async function updateGarage(body) {
+    await api.request({ method: 'PATCH', path: `/garages/${garage.id}`, body });
+    await account.refreshAccount();
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={garage ? 'Edit garage' : 'New garage'}
+      form={form}
+      saveLabel={garage ? 'Save' : 'Create garage'}
+      blockedReason={offlineReason}
+      onSave={garage ? updateGarage : createGarage}
+    >
+      <TextField
+        name="name"
+        label="Garage name"
+        kind="name"
+        placeholder="Your team, or just Home"
+      />
+      <CurrencyField />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { object, string } from 'valibot';
+
+import { FormScreen } from '../../components/forms/FormScreen.js';
+import { PasswordField } from '../../components/forms/PasswordField.js';
+import { Notice } from '../../components/ui/Notice.js';
+import { newPasswordField } from '../../domain/validation/index.js';
+import { useOfflineReason } from '../../hooks/useOfflineReason.js';
+import { useRuntime } from '../../hooks/useRuntime.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useToast } from '../../hooks/useToast.js';
+import { useValidatedForm } from '../../hooks/useValidatedForm.js';
+
+const FORM_OPTIONS = {
+  schema: object({ currentPassword: string(), password: newPasswordField }),
+  defaultValues: { currentPassword: '', password: '' },
+  messagesByCode: { invalid_credentials: 'That is not your current password.' },
+};
+
+export function PasswordFormScreen({ navigation }) {
+  const { api, account } = useRuntime();
+  const { user } = useSession();
+  const showToast = useToast();
+  const offlineReason = useOfflineReason('Changing the password');
+  const form = useValidatedForm(FORM_OPTIONS);
+
+  async function savePassword({ password, currentPassword }) {
+    const body = { password, currentPassword: currentPassword || undefined };
+    await api.request({ method: 'PUT', path: '/me/password', body });
+    navigation.goBack();
+    showToast({ message: 'Password saved' });
+    await account.setUser({ ...user, hasPassword: true });
+  }
+
+  return (
+    <FormScreen
+      title={user.hasPassword ? 'Change password' : 'Set a password'}
+      form={form}
+      blockedReason={offlineReason}
+      onSave={savePassword}
+    >
+      {user.hasPassword && (
+        <PasswordField
+          name="currentPassword"
+          label="Current password"
+          hint="Forgot it? Sign in with an e-mailed link, then leave this empty."
+        />
+      )}
+      <PasswordField label="New password" isNew />
+      <Notice tone="info" message="Saving signs you out on your other phones." />
+    </FormScreen>
+  );
+}

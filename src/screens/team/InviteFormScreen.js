@@ -1,0 +1,58 @@
+import { useController } from 'react-hook-form';
+import { object, picklist } from 'valibot';
+
+import { Field } from '../../components/forms/Field.js';
+import { FormScreen } from '../../components/forms/FormScreen.js';
+import { TextField } from '../../components/forms/TextField.js';
+import { OptionList } from '../../components/sheets/ChoiceSheet.js';
+import { ROLES } from '../../domain/roles.js';
+import { emailField } from '../../domain/validation/index.js';
+import { useOfflineReason } from '../../hooks/useOfflineReason.js';
+import { useValidatedForm } from '../../hooks/useValidatedForm.js';
+import { ROLE_OPTIONS } from './roleOptions.js';
+import { useSendInvite } from './useSendInvite.js';
+
+const inviteSchema = object({ email: emailField, role: picklist(ROLES) });
+
+function RoleField() {
+  const { field } = useController({ name: 'role' });
+  return (
+    <Field label="Role">
+      <OptionList options={ROLE_OPTIONS} selectedValue={field.value} onSelect={field.onChange} />
+    </Field>
+  );
+}
+
+export function InviteFormScreen({ navigation }) {
+  const sendInvite = useSendInvite();
+  const offlineReason = useOfflineReason('Inviting');
+  const form = useValidatedForm({
+    schema: inviteSchema,
+    defaultValues: { email: '', role: 'editor' },
+  });
+
+  async function saveInvite(values) {
+    await sendInvite(values);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title="Invite a teammate"
+      form={form}
+      saveLabel="Send invitation"
+      blockedReason={offlineReason}
+      onSave={saveInvite}
+    >
+      <TextField
+        name="email"
+        label="E-mail"
+        kind="email"
+        autoComplete="off"
+        placeholder="crew@example.com"
+        hint="They get a link that is good for 7 days."
+      />
+      <RoleField />
+    </FormScreen>
+  );
+}
