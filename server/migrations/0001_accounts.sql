@@ -6,6 +6,8 @@ CREATE TABLE users (
     -- Null for an account that signs in only by magic link.
     password_hash text,
     email_verified boolean NOT NULL DEFAULT false,
+    -- Part of the key that password attempts are rate limited by.
+    sign_in_count integer NOT NULL DEFAULT 0,
     created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 
@@ -38,7 +40,6 @@ CREATE TABLE email_challenges (
     purpose email_challenge_purpose NOT NULL,
     code_hash bytea NOT NULL,
     token_hash bytea UNIQUE,
-    failed_attempt_count integer NOT NULL DEFAULT 0,
     expires_at timestamptz(3) NOT NULL,
     PRIMARY KEY (email, purpose)
 );

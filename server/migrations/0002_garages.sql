@@ -69,6 +69,9 @@ CREATE TABLE activity_events (
     PRIMARY KEY (garage_id, revision)
 );
 CREATE INDEX ON activity_events (at);
+-- Account deletion looks up the events that name a person.
+CREATE INDEX ON activity_events (entity_id) WHERE entity = 'member';
+CREATE INDEX ON activity_events (subject) WHERE entity = 'invite';
 
 -- The outcome of each committed request that carried an Idempotency-Key.
 CREATE TABLE mutation_log (

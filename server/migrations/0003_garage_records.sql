@@ -154,6 +154,8 @@ CREATE TABLE photos (
     -- Set for a receipt or job photo; null for a gallery photo.
     service_entry_id uuid,
     storage_key text NOT NULL UNIQUE,
+    url text NOT NULL GENERATED ALWAYS AS ('/photos/' || id::text || '/file') STORED,
+    thumbnail_url text NOT NULL GENERATED ALWAYS AS ('/photos/' || id::text || '/thumbnail') STORED,
     caption text,
     width integer NOT NULL,
     height integer NOT NULL,

@@ -23,6 +23,8 @@ pub struct Config {
     pub public_url: Url,
     pub media_directory: PathBuf,
     pub bind_address: SocketAddr,
+    /// How many reverse proxies append to `X-Forwarded-For` in front of this server.
+    pub trusted_proxy_count: usize,
 }
 
 impl Config {
@@ -36,6 +38,7 @@ impl Config {
             public_url: read_required("PUBLIC_URL")?,
             media_directory: read_required("MEDIA_DIRECTORY")?,
             bind_address: read_or_default("BIND_ADDRESS", "127.0.0.1:8080")?,
+            trusted_proxy_count: read_or_default("TRUSTED_PROXY_COUNT", "0")?,
         };
         ensure!(
             config.jwt_secret.len() >= MIN_JWT_SECRET_BYTES,

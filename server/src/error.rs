@@ -26,8 +26,12 @@ pub enum ApiError {
     Unauthorized,
     #[error("the e-mail address or password is incorrect")]
     InvalidCredentials,
-    #[error("the link, code or refresh token is invalid or expired")]
-    InvalidToken,
+    #[error("currentPassword is incorrect")]
+    IncorrectPassword,
+    #[error("the refresh token is invalid or expired")]
+    InvalidRefreshToken,
+    #[error("the link or code is invalid, used or expired")]
+    InvalidLinkOrCode,
     #[error("the caller's role in the garage does not permit this request")]
     Forbidden,
     #[error("the record does not exist, or the caller is not a member of its garage")]
@@ -90,7 +94,9 @@ impl ApiError {
             Self::Validation(_) => (StatusCode::UNPROCESSABLE_ENTITY, "validation_failed"),
             Self::Unauthorized => (StatusCode::UNAUTHORIZED, "unauthorized"),
             Self::InvalidCredentials => (StatusCode::UNAUTHORIZED, "invalid_credentials"),
-            Self::InvalidToken => (StatusCode::UNAUTHORIZED, "invalid_token"),
+            Self::IncorrectPassword => (StatusCode::FORBIDDEN, "invalid_credentials"),
+            Self::InvalidRefreshToken => (StatusCode::UNAUTHORIZED, "invalid_token"),
+            Self::InvalidLinkOrCode => (StatusCode::BAD_REQUEST, "invalid_token"),
             Self::Forbidden => (StatusCode::FORBIDDEN, "forbidden"),
             Self::NotFound => (StatusCode::NOT_FOUND, "not_found"),
             Self::RouteNotFound => (StatusCode::NOT_FOUND, "route_not_found"),
@@ -156,6 +162,12 @@ impl IntoResponse for ApiError {
 impl From<FieldErrors> for ApiError {
     fn from(fields: FieldErrors) -> Self {
         Self::Validation(fields)
+    }
+}
+
+impl From<std::io::Error> for ApiError {
+    fn from(error: std::io::Error) -> Self {
+        Self::internal(error)
     }
 }
 

@@ -2,7 +2,7 @@ use std::io::IsTerminal;
 
 use anyhow::Context;
 use clap::{Parser, Subcommand};
-use pitcart_server::{AppState, Config, config, database, http};
+use pitcart_server::{AppState, Config, config, database, http, mail};
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
@@ -46,7 +46,8 @@ async fn run_server() -> anyhow::Result<()> {
     let listener = TcpListener::bind(config.bind_address)
         .await
         .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
-    let state = AppState::new(config, pool);
+    let mail_transport = mail::create_smtp_transport(&config.smtp_url)?;
+    let state = AppState::new(config, pool, mail_transport)?;
     cancel_on_signal(state.shutdown.clone())?;
     println!("Listening on http://{}", listener.local_addr()?);
     pitcart_server::serve(listener, state).await

@@ -4,7 +4,7 @@ use std::time::Duration;
 use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 
-use crate::{AppState, http, live};
+use crate::{AppState, http, jobs, live};
 
 /// How long requests in flight may delay a shutdown.
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
@@ -12,6 +12,7 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 /// Serves the API until `state.shutdown` is cancelled, then finishes the requests in flight.
 pub async fn serve(listener: TcpListener, state: AppState) -> anyhow::Result<()> {
     let relay = live::Relay::start(&state).await?;
+    let mut scheduler = jobs::start_scheduler(state.clone()).await?;
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {
             tracing::debug!(%error, "cannot set TCP_NODELAY");
@@ -24,6 +25,7 @@ pub async fn serve(listener: TcpListener, state: AppState) -> anyhow::Result<()>
 
     let serve_and_drain = async {
         server.await?;
+        scheduler.shutdown().await?;
         state.tasks.close();
         state.tasks.wait().await;
         relay.stop().await;

@@ -1,8 +1,11 @@
+use axum::extract::FromRequestParts;
 use axum::http::HeaderMap;
+use axum::http::request::Parts;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
 use crate::AppState;
+use crate::auth::AuthenticatedUser;
 use crate::error::{ApiError, ApiResult};
 use crate::values::Timestamp;
 
@@ -17,6 +20,24 @@ pub struct WriteRequest {
     pub state: AppState,
     pub user_id: Uuid,
     pub headers: WriteHeaders,
+}
+
+impl FromRequestParts<AppState> for ReadRequest {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let caller = AuthenticatedUser::from_request_parts(parts, state).await?;
+        Ok(Self { state: state.clone(), user_id: caller.user_id })
+    }
+}
+
+impl FromRequestParts<AppState> for WriteRequest {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let ReadRequest { state, user_id } = ReadRequest::from_request_parts(parts, state).await?;
+        Ok(Self { state, user_id, headers: WriteHeaders::try_from(&parts.headers)? })
+    }
 }
 
 #[derive(Clone, Copy, IntoParams)]

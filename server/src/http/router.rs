@@ -8,15 +8,21 @@ use utoipa_axum::routes;
 use super::middleware::apply_middleware;
 use super::openapi::complete_document;
 use super::{ApiRouter, Json};
-use crate::AppState;
 use crate::error::{ApiError, ApiResult};
+use crate::{AppState, account, auth, mail, photos, team};
 
 fn collect_routes() -> ApiRouter {
-    ApiRouter::new().routes(routes!(check_health))
+    ApiRouter::new()
+        .routes(routes!(check_health))
+        .merge(auth::routes())
+        .merge(account::routes())
+        .merge(team::routes())
+        .merge(photos::routes())
 }
 
 pub fn build_router(state: AppState) -> Router {
     let router = Router::from(collect_routes())
+        .merge(mail::build_handover_router())
         .fallback(async || ApiError::RouteNotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .with_state(state);

@@ -1,10 +1,12 @@
 //! Field types that carry their own parsing, validation rule and OpenAPI schema.
 //! A request struct applies a type's rule with `#[garde(dive)]`.
 
+mod email_address;
 mod number;
 mod text;
 mod time;
 
+pub use email_address::EmailAddress;
 pub use number::{Amount, Delta, MAX_DECIMAL, MAX_MILEAGE, Mileage, MileageInterval, Quantity};
 pub use text::{Name, Notes, OptionalName, OptionalText, Text};
 pub use time::{CalendarDate, Timestamp};

@@ -1,0 +1,20 @@
+//! The signed-in user's own account.
+
+mod deletion;
+mod password;
+mod profile;
+mod verification;
+
+pub use profile::{User, fetch_user, get_default_display_name};
+use utoipa_axum::routes;
+pub use verification::{mark_email_verified, send_verification_code};
+
+use crate::http::ApiRouter;
+
+pub fn routes() -> ApiRouter {
+    ApiRouter::new()
+        .routes(routes!(profile::get_account, profile::update_account, deletion::delete_account))
+        .routes(routes!(password::set_password))
+        .routes(routes!(verification::request_verification_code))
+        .routes(routes!(verification::confirm_verification_code))
+}
