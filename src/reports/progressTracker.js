@@ -18,7 +18,7 @@ export function createProgressTracker({ signal, onProgress }) {
   let sliceStartTime = Date.now();
 
   async function yieldToEventLoop() {
-    onProgress(fraction);
+    if (!signal.aborted) onProgress(fraction);
     // React Native runs setImmediate as a microtask; only a timer lets touches and frames through.
     await new Promise((resolve) => setTimeout(resolve, 0));
     if (signal.aborted) throw new ExportCancelledError();

@@ -1,9 +1,30 @@
 import { readFile } from 'node:fs/promises';
 
+import { createReplica } from '../../src/domain/replica/index.js';
 import { exportReport } from '../../src/reports/exportReport.js';
 import { selectScope } from '../../src/reports/model/selectScope.js';
 import { ALL_SECTIONS } from '../../src/reports/sections.js';
-import { buildGarage } from './builders.js';
+import { buildGarage, buildServiceEntry, buildServicePart, buildVehicle } from './builders.js';
+
+/** A gray JPEG of 4 × 3 pixels. */
+export const JPEG_BYTES = Buffer.from(
+  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAP//////////////////////////////////////////////////////////////////////////////////////wAALCAADAAQBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z',
+  'base64',
+);
+
+/** 2,000 characters on three lines. */
+export const LONG_NOTE = `${'Torqued. '.repeat(100)}\n${'x'.repeat(600)}\n${'Checked. '.repeat(55)}END`;
+
+/** The collections of one vehicle with one service entry. Each argument overrides fields. */
+export function buildHistory({ vehicle: vehicleFields, entry: entryFields, parts = [] } = {}) {
+  const vehicle = buildVehicle({ nickname: 'Blue Streak', ...vehicleFields });
+  const entry = buildServiceEntry({ vehicleId: vehicle.id, ...entryFields });
+  return {
+    vehicles: [vehicle],
+    serviceEntries: [entry],
+    serviceParts: parts.map((fields) => buildServicePart({ serviceEntryId: entry.id, ...fields })),
+  };
+}
 
 // Relative to the repository root, where npm runs its scripts.
 const readFont = (path) => readFile(`node_modules/@expo-google-fonts/${path}.ttf`);
@@ -11,28 +32,21 @@ const readFont = (path) => readFile(`node_modules/@expo-google-fonts/${path}.ttf
 async function loadFonts() {
   return {
     regular: await readFont('inter/400Regular/Inter_400Regular'),
-    semiBold: await readFont('inter/600SemiBold/Inter_600SemiBold'),
+    strong: await readFont('inter/600SemiBold/Inter_600SemiBold'),
     display: await readFont('barlow-condensed/700Bold/BarlowCondensed_700Bold'),
-    wordmark: await readFont('barlow-condensed/700Bold_Italic/BarlowCondensed_700Bold_Italic'),
+    wordmark: await readFont(
+      'barlow-condensed/800ExtraBold_Italic/BarlowCondensed_800ExtraBold_Italic',
+    ),
   };
 }
 
-/** Selects a scope from `collections`, of which those that are left out are empty. */
-export function buildScope(collections, { vehicleId = null, serviceFilter } = {}) {
-  const records = {
+/** Selects the whole garage from `collections`, unless `options` has a `vehicleId`. */
+export function buildScope(collections, options) {
+  return selectScope(createReplica(collections), {
     garage: buildGarage(),
-    members: [],
-    vehicles: [],
-    photos: [],
-    parts: [],
-    serviceEntries: [],
-    serviceParts: [],
-    tasks: [],
-    shoppingItems: [],
-    checklistRuns: [],
-    ...collections,
-  };
-  return selectScope(records, { vehicleId, serviceFilter });
+    vehicleId: null,
+    ...options,
+  });
 }
 
 /** Exports every section with costs and notes, unless `options` say otherwise. */

@@ -24,7 +24,7 @@ function createContext(records, { sections, hasCosts, hasNotes }) {
  * decimals are strings.
  */
 export function buildReport(scope, options) {
-  const { garage } = scope.records;
+  const { garage } = scope;
   const context = createContext(scope.records, options);
   const vehicles = scope.vehicles.map((vehicleScope) => buildVehicleChapter(vehicleScope, context));
   const buildSection = (section, buildRows) =>

@@ -1,7 +1,20 @@
 import { getVehicleName } from '../../domain/format.js';
+import { listRecords } from '../../domain/replica/index.js';
 import { filterServiceEntries } from '../../domain/service/filterServiceEntries.js';
 import { groupPartsByEntry } from '../../domain/service/history.js';
 import { listInstalledParts } from '../../domain/service/installedParts.js';
+
+const REPORT_COLLECTIONS = [
+  'members',
+  'vehicles',
+  'photos',
+  'parts',
+  'serviceEntries',
+  'serviceParts',
+  'tasks',
+  'shoppingItems',
+  'checklistRuns',
+];
 
 function selectPhotos(vehicle, photos, entries) {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
@@ -61,10 +74,14 @@ function compareVehicles(left, right) {
 
 /**
  * Selects the records of each section, for one vehicle or, with a null `vehicleId`, for the whole
- * garage, archived vehicles included. `records` has `garage` and an array for each collection.
+ * garage, archived vehicles included.
  */
-export function selectScope(records, { vehicleId, serviceFilter }) {
+export function selectScope(replica, { garage, vehicleId, serviceFilter }) {
+  const records = Object.fromEntries(
+    REPORT_COLLECTIONS.map((collection) => [collection, listRecords(replica, collection)]),
+  );
   return {
+    garage,
     records,
     serviceFilter,
     isWholeGarage: vehicleId === null,

@@ -1,8 +1,8 @@
 import { compareStrings } from '../../domain/compareStrings.js';
-import { getVehicleName } from '../../domain/format.js';
+import { getVehicleName, joinDetails, toCalendarDate } from '../../domain/format.js';
 import { getEntryCost, getPartsCost, getServicePartCost } from '../../domain/service/costs.js';
 import { sortServiceParts } from '../../domain/service/history.js';
-import { listEntryYears, summarizeSpending } from '../../domain/service/spending.js';
+import { summarizeSpending } from '../../domain/service/spending.js';
 
 /** Gallery photos come first. A service entry's photos are often receipts, which show costs. */
 export function listReportPhotos(photos, hasCosts) {
@@ -53,11 +53,20 @@ function buildInstalledPart({ servicePart, wear }, context) {
   return { ...buildServicePart(servicePart, context), wear };
 }
 
+function buildPhoto({ photo, entry }) {
+  return {
+    photo,
+    caption: joinDetails(entry?.title, photo.caption),
+    date: entry?.date ?? toCalendarDate(new Date(photo.takenAt)),
+  };
+}
+
 export function buildVehicleChapter(vehicleScope, context) {
   const { vehicle, partsByEntryId, specs, service, installed, photos } = vehicleScope;
   const entries = context.buildSection('service', () =>
     service.map((entry) => buildEntry(entry, partsByEntryId.get(entry.id), context)),
   );
+  const years = [...new Set(entries?.map((entry) => entry.date.slice(0, 4)))];
   const hasSpending = entries?.some((entry) => entry.totalCost !== null);
   return {
     name: getVehicleName(vehicle),
@@ -65,12 +74,13 @@ export function buildVehicleChapter(vehicleScope, context) {
     coverPhoto: photos.find(({ photo }) => photo.id === vehicle.coverPhotoId)?.photo ?? null,
     specs: context.buildSection('specs', () => specs),
     service: entries,
-    spending: hasSpending
-      ? summarizeSpending(service, partsByEntryId, listEntryYears(service))
-      : null,
+    years,
+    spending: hasSpending ? summarizeSpending(service, partsByEntryId, years) : null,
     installed: context.buildSection('installed', () =>
       installed.map((item) => buildInstalledPart(item, context)),
     ),
-    photos: context.buildSection('photos', () => listReportPhotos(photos, context.hasCosts)),
+    photos: context.buildSection('photos', () =>
+      listReportPhotos(photos, context.hasCosts).map(buildPhoto),
+    ),
   };
 }

@@ -17,7 +17,7 @@ export function createTypesetter(fonts) {
   // Barlow Condensed has no Cyrillic or Greek, and lacks some currency signs.
   function selectTypeface(text, { typefaceName }) {
     const isUnsupported = typefaceName === 'display' && !typefaces.display.hasGlyphs(text);
-    return isUnsupported ? typefaces.semiBold : typefaces[typefaceName];
+    return isUnsupported ? typefaces.strong : typefaces[typefaceName];
   }
 
   function wrapLines(text, style, maxWidth = Infinity) {

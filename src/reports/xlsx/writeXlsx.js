@@ -6,8 +6,8 @@ import { createCellTypes, toArgb } from './cellTypes.js';
 import { listSheets } from './sheets.js';
 
 const HEADER_ROW_HEIGHT = 24;
-// The default level takes half as long again, for a file that is a quarter smaller.
-const ZIP_OPTIONS = { compressionOptions: { level: 1 } };
+// exceljs compresses without yielding, which blocks the screen for seconds at 1,000 entries.
+const ZIP_OPTIONS = { compression: 'STORE' };
 
 const HEADER_STYLE = {
   font: { name: 'Calibri', size: 11, bold: true, color: toArgb(LIGHT_COLORS.onHeader) },

@@ -8,7 +8,6 @@ import {
   getVehicleDescription,
   joinDetails,
 } from '../../../domain/format.js';
-import { listEntryYears } from '../../../domain/service/spending.js';
 import { ARTWORK_BOX, drawArtwork } from './artwork.js';
 import { drawCoverLayout } from './coverLayout.js';
 
@@ -16,7 +15,7 @@ function listServiceFigures(chapters, { sections, currency, filterDescription })
   if (!sections.includes('service')) return [];
   const entries = chapters.flatMap((chapter) => chapter.service);
   const totals = chapters.flatMap(({ spending }) => spending?.total ?? []);
-  const years = listEntryYears(entries);
+  const years = [...new Set(chapters.flatMap((chapter) => chapter.years))].sort();
   return [
     {
       value: formatInteger(entries.length),

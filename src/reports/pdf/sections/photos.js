@@ -1,4 +1,4 @@
-import { formatFullDate, joinDetails } from '../../../domain/format.js';
+import { formatFullDate } from '../../../domain/format.js';
 import { COLORS, CONTENT, TEXT } from '../styles.js';
 import { measureHeight } from '../typesetter.js';
 
@@ -10,11 +10,6 @@ const FRAME = { width: (CONTENT.width - GAP) / COLUMN_COUNT, height: 189 };
 
 /** A frame with a caption of several lines. */
 export const PHOTO_ROW_HEIGHT = FRAME.height + 90;
-
-function wrapCaption({ wrapLines }, { photo, entry }) {
-  const width = FRAME.width - DATE_WIDTH;
-  return wrapLines(joinDetails(entry?.title, photo.caption), TEXT.body, width);
-}
 
 function drawFrame(flow, image, x) {
   const box = { x, y: flow.y, ...FRAME };
@@ -31,17 +26,22 @@ function drawFrame(flow, image, x) {
 }
 
 async function drawPhotoRow({ flow, tracker, photoLoader }, items) {
-  const captions = items.map((item) => wrapCaption(flow.typesetter, item));
+  const captions = items.map(({ caption }) =>
+    flow.typesetter.wrapLines(caption, TEXT.body, FRAME.width - DATE_WIDTH),
+  );
   const height = FRAME.height + CAPTION_GAP + Math.max(...captions.map(measureHeight));
   flow.ensureHeight(height);
 
-  for (const [index, { photo, entry }] of items.entries()) {
+  for (const [index, { photo, date }] of items.entries()) {
     const x = CONTENT.left + index * (FRAME.width + GAP);
     drawFrame(flow, await photoLoader.loadImage(photo), x);
     const y = flow.y + FRAME.height + CAPTION_GAP;
-    const dateText = formatFullDate(entry?.date ?? photo.takenAt);
     flow.canvas.drawLines(captions[index], { x, y });
-    flow.drawText(dateText, TEXT.detail, { x: x + FRAME.width, y: y + 1, align: 'right' });
+    flow.drawText(formatFullDate(date), TEXT.detail, {
+      x: x + FRAME.width,
+      y: y + 1,
+      align: 'right',
+    });
     await tracker.completeStep();
   }
   flow.y += height + GAP;

@@ -8,7 +8,6 @@ import {
   joinDetails,
 } from '../../../domain/format.js';
 import { SERVICE_TYPE_LABELS } from '../../../domain/labels.js';
-import { listEntryYears } from '../../../domain/service/spending.js';
 import { TEXT } from '../styles.js';
 import { Table } from '../table.js';
 import { drawCharts, hasCharts } from './serviceCharts.js';
@@ -91,7 +90,7 @@ export async function drawService({ flow, tracker, report }, chapter) {
   if (hasCharts(entries)) drawCharts(flow, chapter, report.currency);
 
   const table = new Table(flow, spending ? [...COLUMNS, ...COST_COLUMNS] : COLUMNS);
-  for (const year of listEntryYears(entries).reverse()) {
+  for (const year of chapter.years) {
     const yearEntries = entries.filter((entry) => entry.date.startsWith(year));
     const yearTotal = spending?.byPeriod.find(({ period }) => period === year).total;
     const summary = joinDetails(

@@ -1,0 +1,3 @@
+import { ExportScreen } from './ExportScreen.js';
+
+export const exportRoutes = [{ name: 'Export', component: ExportScreen }];
