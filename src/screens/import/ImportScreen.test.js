@@ -1,0 +1,120 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildPart } from '../../../tests/support/builders.js';
+import { renderApp } from '../../../tests/support/renderApp.js';
+
+const rotor = buildPart({ name: 'Rotor', partNumber: 'BR-1', location: 'Shelf A', qtyOnHand: '1' });
+
+async function openImport(parts = []) {
+  const app = await renderApp({ role: 'editor', records: { parts } });
+  const pressButton = async (name) => app.user.press(await screen.findByRole('button', { name }));
+
+  async function chooseFile(text, metadata) {
+    const uri = app.device.controls.addFile('spares.csv', text);
+    app.device.pickers.pickDocument.mockResolvedValue({
+      uri,
+      name: 'spares.csv',
+      size: text.length,
+      ...metadata,
+    });
+    await pressButton('Choose CSV file');
+  }
+
+  function expectServerParts(expectedParts) {
+    return waitFor(async () =>
+      expect(await app.listServerRecords('parts')).toMatchObject(expectedParts),
+    );
+  }
+
+  await app.user.press(await screen.findByRole('tab', { name: 'Parts' }));
+  await pressButton('Import parts');
+  return { ...app, pressButton, chooseFile, expectServerParts };
+}
+
+test('updates an existing part with the cells that are not blank', async () => {
+  const { chooseFile, pressButton, expectServerParts } = await openImport([rotor]);
+  await chooseFile('name,part_number,qty,location\nFront rotor,BR-1,6,\nStuds,,a few,');
+
+  await pressButton('Import 1 part');
+
+  expect(await screen.findByText('1 imported, 1 skipped')).toBeOnTheScreen();
+  expect(screen.getByText('Row 3 · Studs')).toBeOnTheScreen();
+  await expectServerParts([{ name: 'Front rotor', qtyOnHand: '6', location: 'Shelf A' }]);
+});
+
+test('skips existing part numbers on request', async () => {
+  const { user, chooseFile } = await openImport([rotor]);
+  await chooseFile('name,part_number\nFront rotor,BR-1');
+
+  await user.press(await screen.findByRole('radio', { name: 'Skip the row' }));
+
+  expect(screen.getByText('This part number is already here')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+});
+
+test('asks for a name column that it does not recognize', async () => {
+  const { chooseFile, pressButton, expectServerParts } = await openImport();
+  await chooseFile('Bezeichnung;Qty\nÖlfilter;2');
+  await screen.findByText('Choose the column for Name.');
+
+  await pressButton('Name: Choose a column');
+  await pressButton('Bezeichnung');
+  await pressButton('Import 1 part');
+
+  await expectServerParts([{ name: 'Ölfilter', qtyOnHand: '2' }]);
+});
+
+test('keeps the first row of a file without column names', async () => {
+  const { user, chooseFile, pressButton } = await openImport();
+  await chooseFile('Rotor,2\nHub,1');
+
+  await user.press(await screen.findByRole('switch', { name: 'First row has column names' }));
+  await pressButton('Name: Choose a column');
+  await pressButton('Column A');
+
+  expect(await screen.findByText('Row 1 · Rotor')).toBeOnTheScreen();
+});
+
+test('shows guessed columns and names those that are left out', async () => {
+  const { chooseFile } = await openImport();
+
+  await chooseFile('Description,qty,Supplier\nRotor,2,Acme');
+
+  expect(await screen.findByRole('button', { name: 'Name: Description' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Quantity: qty' })).toBeNull();
+  expect(screen.getByText('Not imported: Supplier')).toBeOnTheScreen();
+});
+
+test('refuses an oversized file without reading it', async () => {
+  const { device, chooseFile } = await openImport();
+  const readBytes = jest.spyOn(device.files, 'readBytes');
+
+  await chooseFile('name\nRotor', { size: 900_000_000 });
+
+  expect(await screen.findByText(/larger than 5 MB/)).toBeOnTheScreen();
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('keeps the preview when the phone cannot store the import', async () => {
+  const { device, chooseFile, pressButton } = await openImport();
+  await chooseFile('name\nRotor');
+  jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  jest.spyOn(device.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
+
+  await pressButton('Import 1 part');
+
+  expect(await screen.findByText(/save on this phone/)).toBeOnTheScreen();
+  expect(screen.getByText('Row 2 · Rotor')).toBeOnTheScreen();
+});
+
+test('shares a template', async () => {
+  const { device, pressButton } = await openImport();
+
+  await pressButton('Share a template');
+
+  await waitFor(() =>
+    expect(device.controls.sharedFiles).toMatchObject([
+      { name: 'pitcart-parts.csv', mimeType: 'text/csv' },
+    ]),
+  );
+});
