@@ -99,7 +99,7 @@ export function createAccount({ store, api, events, credentialStore, sessions })
       return garage;
     },
 
-    openGarage: (garageId) => sessions.getEngine().openGarage(garageId),
+    openGarage: async (garageId) => sessions.requireEngine().openGarage(garageId),
     leaveGarage: (garageId) =>
       giveUpGarage(garageId, `/garages/${garageId}/members/${getUserId()}`),
     deleteGarage: (garageId) => giveUpGarage(garageId, `/garages/${garageId}`),

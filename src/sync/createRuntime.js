@@ -25,11 +25,8 @@ const ENGINE_METHODS = [
 function createEngineFacade(sessions) {
   const forwardMethod =
     (name) =>
-    async (...parameters) => {
-      const engine = sessions.getEngine();
-      if (!engine) throw new Error(`engine.${name} requires a signed-in user`);
-      return engine[name](...parameters);
-    };
+    async (...parameters) =>
+      sessions.requireEngine()[name](...parameters);
   return Object.fromEntries(ENGINE_METHODS.map((name) => [name, forwardMethod(name)]));
 }
 

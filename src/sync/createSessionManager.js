@@ -1,3 +1,4 @@
+import { ApiError } from '../api/ApiError.js';
 import { selectUnsyncedEntries } from '../store/selectors.js';
 import { sessionEnded, sessionStarted } from '../store/sessionSlice.js';
 import { createSerialExecutor, suppressError } from './concurrency.js';
@@ -30,6 +31,11 @@ export function createSessionManager({ store, api, device, events, credentialSto
   return {
     /** Null while nobody is signed in. */
     getEngine: () => engine,
+
+    requireEngine() {
+      if (!engine) throw new ApiError({ code: 'unauthorized', message: 'No user is signed in' });
+      return engine;
+    },
 
     restoreSession: () =>
       runSerially(async () => {

@@ -17,7 +17,7 @@ export function useQueueActions({ mutation, description }) {
     const isConfirmed = await confirmAction({
       title: `${verb} this change?`,
       message: `“${description.title}” is only on this phone. It will be gone for good.`,
-      confirmLabel: verb,
+      confirmLabel: `${verb} change`,
       isDestructive: true,
     });
     if (isConfirmed) await removeEntry(mutation.id).catch(showError);
