@@ -89,8 +89,12 @@ export default defineConfig([
     languageOptions: { globals: globals.jest },
   },
   {
-    // Playwright names a fixture's callback `use`, which the rule mistakes for React's hook.
     files: ['e2e/**/*.js'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      // Playwright reads a fixture's dependencies from its first parameter, even when there are none.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      // A fixture's callback is named `use`, which the rule mistakes for React's hook.
+      'react-hooks/rules-of-hooks': 'off',
+    },
   },
 ]);
