@@ -12,7 +12,7 @@ import { garageRemoved } from './accountSlice.js';
  * @property {number} sequence Position in the user's queue.
  * @property {'pending' | 'acknowledged' | 'rejected'} status
  * @property {{ title: string, fields: { label: string, value: string }[] }} description
- * @property {{ code: string, fields: object | null }} [error] Why the entry was rejected.
+ * @property {{ code: string }} [error] Why the entry was rejected.
  */
 
 export const cacheLoaded = createAction('garageData/cacheLoaded');

@@ -12,6 +12,7 @@ export function createAccount({ store, api, events, credentialStore, sessions })
   const getUserId = () => store.getState().session.user?.id;
 
   events.on('accessLost', ({ garageId, name }) => {
+    garageListVersion += 1;
     if (departingGarageIds.has(garageId)) return;
     events.emit('notice', { message: `You no longer have access to ${name}.`, tone: 'info' });
   });

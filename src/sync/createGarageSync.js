@@ -1,5 +1,7 @@
+import { listRecords } from '../domain/replica/index.js';
 import { feedFetchFailed } from '../store/feedsSlice.js';
 import { pullFailed } from '../store/garageData.js';
+import { selectGarageData } from '../store/selectors.js';
 import { coalesceRuns, suppressError } from './concurrency.js';
 import { createFeed } from './createFeed.js';
 import { createPuller } from './createPuller.js';
@@ -12,13 +14,17 @@ export function createGarageSync(context, { garageId, onAccessLost }) {
   const puller = createPuller(context, { garageId, signal });
   const feed = createFeed(context, { garageId, signal });
   const cacheLoad = Promise.all([puller.loadCache(), feed.loadCache()]);
-  let isPhotoCacheStale = true;
+  /** The collections as they were when the photo cache was last complete. */
+  let cachedCollections = {};
 
   const updatePhotosIfStale = coalesceRuns(async () => {
-    if (!isPhotoCacheStale || signal.aborted) return;
-    isPhotoCacheStale = false;
+    const { replica } = selectGarageData(store.getState(), garageId);
+    const [photos, vehicles] = ['photos', 'vehicles'].map((name) => listRecords(replica, name));
+    const isCurrent =
+      photos === cachedCollections.photos && vehicles === cachedCollections.vehicles;
+    if (isCurrent || signal.aborted) return;
     const isComplete = await photoFiles.updateCache(garageId).catch(() => false);
-    isPhotoCacheStale ||= !isComplete;
+    if (isComplete) cachedCollections = { photos, vehicles };
   });
 
   async function handlePullError(error) {
@@ -33,10 +39,7 @@ export function createGarageSync(context, { garageId, onAccessLost }) {
   async function pullGarage() {
     await cacheLoad;
     try {
-      if (await puller.pullChanges()) {
-        feed.markStale();
-        isPhotoCacheStale = true;
-      }
+      if (await puller.pullChanges()) feed.markStale();
     } catch (error) {
       if (!signal.aborted) await handlePullError(error);
       return false;

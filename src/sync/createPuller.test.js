@@ -1,5 +1,6 @@
 import {
   dropRequest,
+  dropResponse,
   interceptWhen,
   respondWithError,
   respondWithPortalPage,
@@ -107,6 +108,17 @@ describe('an acknowledged change', () => {
     expect(client.garageData.entries).toMatchObject([{ status: 'acknowledged' }]);
     expect(getVisibleStock()).toBe('2');
   });
+});
+
+test('a pull settles a change whose response never arrives', async () => {
+  const { client, addTask, interceptMutations, listVisibleTasks } = await createScenario();
+  interceptMutations(dropResponse);
+
+  await addTask('Bleed brakes');
+  await flushTasks();
+
+  expect(client.garageData.entries).toEqual([]);
+  expect(listVisibleTasks()).toEqual(['Bleed brakes']);
 });
 
 test('a stream without keep-alives is replaced', async () => {

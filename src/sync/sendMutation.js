@@ -38,6 +38,6 @@ export async function sendMutation(context, entry, signal) {
   } catch (error) {
     if (error.isRetryable) return null;
     if (error.code === 'not_found' && isDelete(entry)) return { status: 'acknowledged' };
-    return { status: 'rejected', error: { code: error.code, fields: error.fields } };
+    return { status: 'rejected', error: { code: error.code } };
   }
 }

@@ -1,8 +1,8 @@
-import { faBoxesStacked } from '@fortawesome/free-solid-svg-icons/faBoxesStacked';
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faCarSide } from '@fortawesome/free-solid-svg-icons/faCarSide';
 import { faCartShopping } from '@fortawesome/free-solid-svg-icons/faCartShopping';
 import { faClipboardCheck } from '@fortawesome/free-solid-svg-icons/faClipboardCheck';
+import { faGears } from '@fortawesome/free-solid-svg-icons/faGears';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faWrench } from '@fortawesome/free-solid-svg-icons/faWrench';
 
@@ -15,7 +15,7 @@ import { useSession } from '../../hooks/useSession.js';
 const ICONS_BY_ENTITY = {
   vehicle: faCarSide,
   photo: faCamera,
-  part: faBoxesStacked,
+  part: faGears,
   serviceEntry: faWrench,
   servicePart: faWrench,
   shoppingItem: faCartShopping,

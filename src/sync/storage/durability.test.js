@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildPart } from '../../../tests/support/builders.js';
 import { measureStorage } from '../../../tests/support/createFaultyDevice.js';
+import { dropRequest, interceptWhen } from '../../../tests/support/interceptors.js';
 import { flushTasks, setUpSyncScenarios } from '../../../tests/support/syncScenario.js';
 
 const createScenario = setUpSyncScenarios();
@@ -47,6 +48,29 @@ describe('a kill between any two storage writes', () => {
     }
 
     expect([...outcomes]).toEqual(['refused: 3 3 3', 'saved: 2 2 2']);
+  });
+
+  test('never applies a change again on top of the pull that settled it', async () => {
+    const taskLists = new Set();
+
+    const kills = killAtEachWrite({
+      async arrange({ api, client, marcus, garageId, addTask, addTeammateTask }) {
+        client.faults.interceptRequest = interceptWhen(
+          ({ method }) => method === 'get',
+          dropRequest,
+        );
+        await addTask('Mine');
+        await flushTasks();
+        api.submitAs(marcus.id, garageId, 'task/delete', client.listRecords('tasks')[0]);
+        addTeammateTask('Replacement');
+        await flushTasks();
+        client.faults.interceptRequest = null;
+      },
+      act: ({ client }) => client.engine.pull(),
+    });
+    for await (const scenario of kills) taskLists.add(scenario.listVisibleTasks().join());
+
+    expect([...taskLists]).toEqual(['Mine', 'Replacement']);
   });
 
   test('keeps all of a batch or none of it', async () => {
