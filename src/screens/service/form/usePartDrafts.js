@@ -39,7 +39,11 @@ export function usePartDrafts(originalParts) {
 
   async function addDraft() {
     const choice = await openSheet(PartPickerSheet, { title: 'Add part', canUseName: true });
-    if (choice) putDraft(createPartDraft({ id: createId(), ...choice }));
+    if (!choice) return;
+    const draft = createPartDraft({ id: createId(), ...choice });
+    // A typed name has no cost yet, and has not been validated.
+    if (choice.part) putDraft(draft);
+    else editDraft(draft);
   }
 
   async function stepQuantity(draft, step) {

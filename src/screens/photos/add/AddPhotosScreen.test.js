@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPhoto } from '../../../../tests/support/builders.js';
+import { buildOilChangeRecords } from '../../../../tests/support/oilChangeRecords.js';
+import { renderVehicleTab } from '../../../../tests/support/renderVehicleTab.js';
+
+const { vehicle, entry, records } = buildOilChangeRecords();
+const PORTRAIT = { uri: 'file:///library/portrait.jpg', width: 3024, height: 4032 };
+const SMALL = { uri: 'file:///library/small.jpg', width: 800, height: 600 };
+
+async function openAddPhotos({ photoCount = 0 } = {}) {
+  const photos = Array.from({ length: photoCount }, () => buildPhoto({ vehicleId: vehicle.id }));
+  const app = await renderVehicleTab('Photos', { records: { ...records, photos } });
+  await app.pressButton('Add photos');
+  return app;
+}
+
+async function pickPhotos(app, photos) {
+  app.device.pickers.pickPhotos.mockResolvedValue({ status: 'picked', photos });
+  await app.pressButton('Choose from library');
+}
+
+test('a camera photo is resized to 2048 px and saved with its caption, as the cover', async () => {
+  const app = await openAddPhotos();
+
+  await app.pressButton('Take a photo');
+  await app.pressButton('Take photo');
+  await app.fillField('Caption', 'On the grid');
+  await app.pressControl('radio', 'Use as cover');
+  await app.pressButton('Save 1 photo');
+
+  await app.expectServerRecords('photos', [{ caption: 'On the grid' }]);
+  await app.expectServerRecords('vehicles', [
+    { coverPhotoId: app.listServerRecords('photos')[0].id },
+  ]);
+  expect(app.device.images.cropAndResize.mock.lastCall[1].size).toEqual({
+    width: 2048,
+    height: 1536,
+  });
+});
+
+test('a square crop is applied and keeps the typed caption', async () => {
+  const app = await openAddPhotos();
+  await pickPhotos(app, [PORTRAIT]);
+  await app.fillField('Caption', 'Cage');
+
+  await app.pressButton('Crop');
+  await app.pressControl('radio', 'Square');
+  await app.pressButton('Done');
+  await app.pressButton('Save 1 photo');
+
+  await app.expectServerRecords('photos', [{ caption: 'Cage' }]);
+  expect(app.device.images.cropAndResize).toHaveBeenCalledWith(PORTRAIT.uri, {
+    crop: { originX: 0, originY: 504, width: 3024, height: 3024 },
+    size: { width: 2048, height: 2048 },
+  });
+});
+
+test('after one of several photos fails, a second Save adds only that one', async () => {
+  const app = await openAddPhotos();
+  const { cropAndResize } = app.device.images;
+  cropAndResize
+    .mockImplementationOnce(cropAndResize.getMockImplementation())
+    .mockRejectedValueOnce(new Error('decoding failed'));
+  await pickPhotos(app, [PORTRAIT, SMALL]);
+
+  await app.pressButton('Save 2 photos');
+  expect(await screen.findByText(/be read as a photo/)).toBeOnTheScreen();
+  await app.pressButton('Save 1 photo');
+
+  expect(await screen.findByText('2 of 50')).toBeOnTheScreen();
+  expect(cropAndResize.mock.calls.map(([uri]) => uri)).toEqual([
+    PORTRAIT.uri,
+    SMALL.uri,
+    SMALL.uri,
+  ]);
+});
+
+test('closing with an unsaved photo asks first', async () => {
+  const app = await openAddPhotos();
+  await pickPhotos(app, [SMALL]);
+  await screen.findByLabelText('Caption');
+
+  await app.pressButton('Close');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Take a photo', /needs the camera/],
+  ['Choose from library', /needs your photo library/],
+])('"%s" without permission says why and links to settings', async (buttonName, explanation) => {
+  const app = await openAddPhotos();
+  app.device.camera.requestPermission.mockResolvedValue(false);
+  app.device.pickers.pickPhotos.mockResolvedValue({ status: 'denied', photos: [] });
+
+  await app.pressButton(buttonName);
+  await app.pressButton('Open Settings');
+
+  expect(screen.getByText(explanation)).toBeOnTheScreen();
+  expect(app.device.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('the library offers only as many photos as the gallery has room for', async () => {
+  const app = await openAddPhotos({ photoCount: 48 });
+
+  await app.pressButton('Choose from library');
+
+  expect(app.device.pickers.pickPhotos).toHaveBeenCalledWith({ limit: 2 });
+});
+
+test('a gallery of 50 photos takes no more', async () => {
+  await openAddPhotos({ photoCount: 50 });
+
+  expect(await screen.findByText(/holds 50 photos at most/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();
+});
+
+test('a receipt shows on its entry and not in the gallery', async () => {
+  const app = await renderVehicleTab('Service History', { records });
+  await app.pressButton(/Oil change/);
+
+  await app.pressButton('Add photos');
+  await pickPhotos(app, [SMALL]);
+  await app.pressButton('Save 1 photo');
+
+  expect(await screen.findByRole('button', { name: /^Photo from/ })).toBeOnTheScreen();
+  await app.expectServerRecords('photos', [{ serviceEntryId: entry.id }]);
+  await app.pressButton('Back');
+  await app.pressControl('tab', 'Photos');
+  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+});
