@@ -10,7 +10,7 @@ mod write;
 
 pub use commit::{commit_and_publish, lock_garages};
 pub use patch::{Edit, EditStamp, Editable, Patch, PatchInput};
-pub use read::GarageRead;
+pub use read::{BEFORE_FIRST_REVISION, GarageRead};
 pub use request::{ReadRequest, WriteHeaders, WriteRequest};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;

@@ -83,7 +83,9 @@ impl<T: PatchInput> Patch<T> {
     ) -> ApiResult<Edit<T>> {
         let stored_json = to_json(stored)?;
         let values = self.parse_values(&stored_json)?;
-        let changes = self.list_changes(&stored_json, &to_json(&values)?);
+        let mut changes = self.compare_fields(&stored_json, &to_json(&values)?);
+        let is_edit = !changes.is_empty();
+        changes.retain(|change| change.old_value != change.new_value);
         let stored_stamp = stored.edit_stamp();
         let is_older = stamp.at < stored_stamp.at;
         let conflict = self
@@ -91,7 +93,7 @@ impl<T: PatchInput> Patch<T> {
             .then_some(Conflict { other_editor_id: stored_stamp.by, is_superseded: is_older });
         Ok(Edit {
             values,
-            stamp: if is_older { stored_stamp } else { stamp },
+            stamp: if is_edit && !is_older { stamp } else { stored_stamp },
             changes,
             sent_fields: self.fields.keys().cloned().collect(),
             conflict,
@@ -104,14 +106,18 @@ impl<T: PatchInput> Patch<T> {
         if errors.is_empty() { Ok(values) } else { Err(errors.into()) }
     }
 
-    fn list_changes(&self, stored_json: &Value, new_json: &Value) -> Vec<FieldChange> {
+    /// Pairs the stored and the new value of each sent field that can conflict.
+    fn compare_fields(&self, stored_json: &Value, new_json: &Value) -> Vec<FieldChange> {
         self.fields
             .keys()
             .filter(|field| !T::CONFLICT_FREE_FIELDS.contains(&field.as_str()))
             .filter(|field| !T::CREATE_ONLY_FIELDS.contains(&field.as_str()))
             .filter_map(|field| {
-                let (old_value, new_value) = (stored_json.get(field)?, new_json.get(field)?);
-                FieldChange::between(field, old_value.clone(), new_value.clone())
+                Some(FieldChange {
+                    field: field.clone(),
+                    old_value: stored_json.get(field)?.clone(),
+                    new_value: new_json.get(field)?.clone(),
+                })
             })
             .collect()
     }

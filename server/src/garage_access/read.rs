@@ -4,6 +4,9 @@ use uuid::Uuid;
 use super::{ReadRequest, Role, Target};
 use crate::error::ApiResult;
 
+/// As the `after_revision` of a `list_changed_…` function, selects every record.
+pub const BEFORE_FIRST_REVISION: i64 = -1;
+
 /// A read-only snapshot, restricted to the caller's garages.
 pub struct GarageRead {
     transaction: PgTransaction<'static>,

@@ -1,4 +1,5 @@
-use axum::extract::rejection::JsonRejection;
+use axum::body::Bytes;
+use axum::extract::rejection::BytesRejection;
 use axum::extract::{FromRequest, FromRequestParts, Request};
 use axum::http::StatusCode;
 use axum::http::request::Parts;
@@ -10,7 +11,7 @@ use serde_json::value::RawValue;
 use crate::error::{ApiError, ApiResult};
 use crate::validation::{Input, find_rule_violations, parse_input};
 
-/// A validated JSON request body, or a 200 response.
+/// A validated JSON request body, or a 200 response. An empty request body reads as `{}`.
 pub struct Json<T>(pub T);
 
 /// A request body whose rejection the handler returns itself, after it has authorized the caller.
@@ -29,18 +30,21 @@ impl<S: Send + Sync, T: Input> FromRequest<S> for Json<T> {
     type Rejection = ApiError;
 
     async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
-        let axum::Json(json) = axum::Json::<Box<RawValue>>::from_request(request, state).await?;
-        Ok(Self(parse_input(&*json)?))
+        let bytes = Bytes::from_request(request, state).await?;
+        let json: &RawValue = serde_json::from_slice(if bytes.is_empty() { b"{}" } else { &bytes })
+            .map_err(|error| {
+                ApiError::BadRequest(format!("the body is not valid JSON: {error}"))
+            })?;
+        Ok(Self(parse_input(json)?))
     }
 }
 
-impl From<JsonRejection> for ApiError {
-    fn from(rejection: JsonRejection) -> Self {
-        match rejection {
-            _ if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE => Self::PayloadTooLarge,
+impl From<BytesRejection> for ApiError {
+    fn from(rejection: BytesRejection) -> Self {
+        match rejection.status() {
+            StatusCode::PAYLOAD_TOO_LARGE => Self::PayloadTooLarge,
             // The body stalled or was cut off. Clients retry a 408, and would discard a 400.
-            JsonRejection::BytesRejection(_) => Self::Timeout,
-            _ => Self::BadRequest(rejection.body_text()),
+            _ => Self::Timeout,
         }
     }
 }

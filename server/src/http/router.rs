@@ -9,7 +9,10 @@ use super::middleware::apply_middleware;
 use super::openapi::complete_document;
 use super::{ApiRouter, Json};
 use crate::error::{ApiError, ApiResult};
-use crate::{AppState, account, auth, mail, photos, team};
+use crate::{
+    AppState, account, activity, auth, changes, checklists, garages, live, mail, parts, photos,
+    service_entries, service_parts, shopping, stock, tasks, team, vehicles,
+};
 
 fn collect_routes() -> ApiRouter {
     ApiRouter::new()
@@ -17,6 +20,18 @@ fn collect_routes() -> ApiRouter {
         .merge(auth::routes())
         .merge(account::routes())
         .merge(team::routes())
+        .merge(garages::routes())
+        .merge(changes::routes())
+        .merge(live::routes())
+        .merge(activity::routes())
+        .merge(vehicles::routes())
+        .merge(parts::routes())
+        .merge(stock::routes())
+        .merge(service_entries::routes())
+        .merge(service_parts::routes())
+        .merge(shopping::routes())
+        .merge(tasks::routes())
+        .merge(checklists::routes())
         .merge(photos::routes())
 }
 

@@ -2,6 +2,8 @@
 
 mod hub;
 mod relay;
+mod stream;
 
 pub use hub::{EventHub, GarageRevision};
 pub use relay::Relay;
+pub use stream::routes;

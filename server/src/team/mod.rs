@@ -1,7 +1,6 @@
 //! A garage's members and invites.
 
 pub mod events;
-mod garage_summary;
 mod invites;
 mod members;
 mod received_invites;

@@ -11,13 +11,13 @@ use uuid::Uuid;
 
 use super::InviteStatus;
 use super::events::{describe_arrival, describe_decline};
-use super::garage_summary::{GarageSummary, fetch_garage_summary};
 use crate::AppState;
 use crate::account::mark_email_verified;
 use crate::activity::insert_event;
 use crate::auth::{AuthenticatedUser, hash_token};
 use crate::error::{ApiError, ApiResult};
 use crate::garage_access::{Role, commit_and_publish, lock_garages};
+use crate::garages::{GarageSummary, find_garage_summary};
 use crate::http::{Json, Path};
 use crate::values::Timestamp;
 
@@ -129,7 +129,7 @@ async fn join_garage(
     // A member who opens the link again, or retries after a lost response, just gets the garage.
     if is_member(&mut transaction, garage_id, user_id).await? {
         transaction.rollback().await?;
-        return Ok(fetch_garage_summary(&state.pool, garage_id, user_id).await?);
+        return Ok(find_garage_summary(&state.pool, user_id, garage_id).await?);
     }
 
     let role = close_invite(&mut transaction, invite_id, InviteStatus::Accepted).await?;
@@ -142,7 +142,7 @@ async fn join_garage(
     .execute(&mut *transaction)
     .await?;
     insert_event(&mut transaction, garage_id, user_id, describe_arrival(user_id, role)).await?;
-    let garage = fetch_garage_summary(&mut *transaction, garage_id, user_id).await?;
+    let garage = find_garage_summary(&mut *transaction, user_id, garage_id).await?;
     commit_and_publish(state, transaction, revisions, async {}).await?;
     Ok(garage)
 }

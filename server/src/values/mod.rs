@@ -7,7 +7,9 @@ mod text;
 mod time;
 
 pub use email_address::EmailAddress;
-pub use number::{Amount, Delta, MAX_DECIMAL, MAX_MILEAGE, Mileage, MileageInterval, Quantity};
+pub use number::{
+    Amount, Count, Delta, MAX_DECIMAL, MAX_MILEAGE, Mileage, MileageInterval, Quantity,
+};
 pub use text::{Name, Notes, OptionalName, OptionalText, Text};
 pub use time::{CalendarDate, Timestamp};
 use uuid::Uuid;

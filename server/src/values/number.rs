@@ -2,6 +2,7 @@ use std::fmt;
 
 use garde::Validate;
 use rust_decimal::Decimal;
+use rust_decimal_macros::dec;
 use serde::de::{self, Visitor};
 use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
@@ -12,15 +13,8 @@ use crate::validation::require_rule;
 
 pub const MAX_MILEAGE: i32 = 2_000_000;
 const MAX_DECIMAL_PLACES: u32 = 4;
-const MAX_MANTISSA: u64 = 99_999_999_999;
-/// 9,999,999.9999: the largest quantity or amount of money.
-pub const MAX_DECIMAL: Decimal = Decimal::from_parts(
-    MAX_MANTISSA as u32,
-    (MAX_MANTISSA >> 32) as u32,
-    0,
-    false,
-    MAX_DECIMAL_PLACES,
-);
+/// The largest quantity or amount of money.
+pub const MAX_DECIMAL: Decimal = dec!(9_999_999.9999);
 
 /// An odometer or hour meter reading, from 0 to 2,000,000.
 #[derive(Clone, Copy, Debug, Default, Serialize, Deserialize, Validate, ToSchema)]
@@ -32,7 +26,7 @@ pub struct Mileage(#[garde(range(min = 0, max = MAX_MILEAGE))] pub i32);
 #[garde(transparent)]
 pub struct MileageInterval(#[garde(range(min = 1, max = MAX_MILEAGE))] pub i32);
 
-/// Money or a stock level: zero or more.
+/// Money or a minimum quantity: zero or more.
 #[derive(Clone, Copy, Debug, Default, Serialize, Deserialize, Validate, ToSchema)]
 #[garde(transparent)]
 #[schema(value_type = DecimalInput)]
@@ -59,6 +53,16 @@ pub struct Quantity(
 pub struct Delta(
     #[serde(deserialize_with = "deserialize_decimal")]
     #[garde(custom(validate_delta))]
+    pub Decimal,
+);
+
+/// A quantity on hand, which service can take below zero.
+#[derive(Clone, Copy, Debug, Default, Serialize, Deserialize, Validate, ToSchema)]
+#[garde(transparent)]
+#[schema(value_type = DecimalInput)]
+pub struct Count(
+    #[serde(deserialize_with = "deserialize_decimal")]
+    #[garde(custom(|value, _| validate_precision(value)))]
     pub Decimal,
 );
 

@@ -1,0 +1,116 @@
+use rust_decimal::Decimal;
+use serde::Serialize;
+use sqlx::PgConnection;
+use sqlx::types::Json;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::garage_access::GarageWrite;
+use crate::values::Timestamp;
+
+/// A change of stock. Exactly one of `delta` and `count` is set.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StockMovement {
+    pub id: Uuid,
+    pub garage_id: Uuid,
+    pub part_id: Uuid,
+    pub delta: Option<Decimal>,
+    pub count: Option<Decimal>,
+    pub reason: MovementReason,
+    /// The service entry for the reason `service`, or the shopping item for `purchase`.
+    pub source_id: Option<Uuid>,
+    pub actor_id: Uuid,
+    pub occurred_at: Timestamp,
+    pub revision: i64,
+}
+
+#[derive(Clone, Copy, Debug, Serialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "movement_reason", rename_all = "snake_case")]
+pub enum MovementReason {
+    Recount,
+    Adjustment,
+    Service,
+    Purchase,
+    Import,
+}
+
+#[derive(Serialize)]
+pub struct NewMovement {
+    pub id: Uuid,
+    part_id: Uuid,
+    delta: Option<Decimal>,
+    count: Option<Decimal>,
+}
+
+impl NewMovement {
+    pub fn from_delta(part_id: Uuid, delta: Decimal) -> Self {
+        Self { id: Uuid::now_v7(), part_id, delta: Some(delta), count: None }
+    }
+
+    pub fn from_count(part_id: Uuid, count: Decimal) -> Self {
+        Self { id: Uuid::now_v7(), part_id, delta: None, count: Some(count) }
+    }
+}
+
+/// Stores `movements`, at most one for each part, and updates their parts' stock. A movement that
+/// occurred before the part's latest count changes nothing. The app predicts the result in
+/// `applyStockMovement`.
+pub async fn record_movements(
+    write: &mut GarageWrite,
+    movements: &[NewMovement],
+    reason: MovementReason,
+    source_id: Option<Uuid>,
+) -> sqlx::Result<()> {
+    if movements.is_empty() {
+        return Ok(());
+    }
+    sqlx::query!(
+        "WITH movement AS (
+             INSERT INTO stock_movements (
+                 id, garage_id, part_id, delta, count, reason, source_id, actor_id, occurred_at
+             )
+             SELECT id, $2, part_id, delta, count, $3, $4, $5, $6
+             FROM jsonb_populate_recordset(NULL::stock_movements, $1)
+             RETURNING part_id, delta, count
+         )
+         UPDATE parts SET
+             qty_on_hand = trim_scale(CASE
+                 WHEN movement.count IS NULL THEN qty_on_hand + movement.delta
+                 ELSE movement.count + (
+                     SELECT coalesce(sum(delta), 0) FROM stock_movements
+                     WHERE part_id = parts.id AND occurred_at > $6
+                 )
+             END),
+             counted_at = CASE WHEN movement.count IS NULL THEN counted_at ELSE $6 END
+         FROM movement
+         WHERE parts.id = movement.part_id AND counted_at <= $6",
+        Json(movements) as _,
+        write.garage_id,
+        reason,
+        source_id,
+        write.user_id,
+        write.edited_at,
+    )
+    .execute(write.connection())
+    .await?;
+    Ok(())
+}
+
+// Ordering by part puts equal ids next to each other, which compresses better.
+pub async fn list_changed_movements(
+    connection: &mut PgConnection,
+    garage_id: Uuid,
+    after_revision: i64,
+) -> sqlx::Result<Vec<StockMovement>> {
+    sqlx::query_as!(
+        StockMovement,
+        "SELECT * FROM stock_movements WHERE garage_id = $1 AND revision > $2
+         ORDER BY part_id, occurred_at, revision",
+        garage_id,
+        after_revision,
+    )
+    .fetch_all(connection)
+    .await
+}
