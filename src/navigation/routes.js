@@ -16,7 +16,7 @@ import { vehicleRoutes } from '../screens/vehicles/routes.js';
 import { HomeTabs } from './HomeTabs.js';
 import { VehicleTabs } from './VehicleTabs.js';
 
-const ACCOUNT_ROUTES = [...garagePickerRoutes, ...settingsRoutes];
+const ACCOUNT_ROUTES = [...garagePickerRoutes, ...settingsRoutes, ...pendingRoutes];
 
 const GARAGE_ROUTES = [
   { name: 'Home', component: HomeTabs },
@@ -32,7 +32,6 @@ const GARAGE_ROUTES = [
   ...exportRoutes,
   ...activityRoutes,
   ...teamRoutes,
-  ...pendingRoutes,
   ...ACCOUNT_ROUTES,
 ];
 

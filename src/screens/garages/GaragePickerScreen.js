@@ -9,6 +9,7 @@ import { ListRow } from '../../components/cards/ListRow.js';
 import { Header } from '../../components/layout/Header.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollBody } from '../../components/layout/ScrollBody.js';
+import { SyncBanner } from '../../components/layout/SyncBanner.js';
 import { EmptyState } from '../../components/states/EmptyState.js';
 import { ErrorState } from '../../components/states/ErrorState.js';
 import { ListSkeleton } from '../../components/states/Skeleton.js';
@@ -132,6 +133,7 @@ export function GaragePickerScreen({ navigation }) {
     <Screen
       header={<Header leading={garageId && 'back'} title="Your garages" actions={settingsButton} />}
     >
+      <SyncBanner />
       <GarageList onRetry={refreshAccount} />
     </Screen>
   );

@@ -13,7 +13,6 @@ import { ScrollBody } from '../../components/layout/ScrollBody.js';
 import { Button } from '../../components/ui/Button.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { Section } from '../../components/ui/Section.js';
-import { formatCount } from '../../domain/format.js';
 import { FORMER_MEMBER_NAME } from '../../domain/labels.js';
 import { isLastAdmin } from '../../domain/roles.js';
 import { useAccountRefresh } from '../../hooks/useAccountRefresh.js';
@@ -110,11 +109,11 @@ export function DeleteAccountScreen() {
               icon={faUserXmark}
               tone="danger"
             />
-            {ownGarages.map(({ id, name, vehicleCount }) => (
+            {ownGarages.map(({ id, name }) => (
               <ActionRow
                 key={id}
                 label={name}
-                description={`Only you are in it: ${formatCount(vehicleCount, 'vehicle')}, with all history, parts and photos`}
+                description="Only you are in it, so it goes with all its vehicles, history, parts and photos"
                 icon={faTrashCan}
                 tone="danger"
               />

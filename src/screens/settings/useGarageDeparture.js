@@ -1,7 +1,6 @@
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 
-import { formatCount } from '../../domain/format.js';
 import { isLastAdmin } from '../../domain/roles.js';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
@@ -16,9 +15,9 @@ const DELETE_OPTION = {
   isDestructive: true,
 };
 
-function describeDeletion({ vehicleCount, memberCount }) {
+function describeDeletion({ memberCount }) {
   const audience = memberCount > 1 ? `, for all ${memberCount} members` : '';
-  return `Its ${formatCount(vehicleCount, 'vehicle')} and all history, parts, tasks and photos go for good${audience}. Export first to keep a copy.`;
+  return `All its vehicles, history, parts, tasks and photos go for good${audience}. Export first to keep a copy.`;
 }
 
 /** The flows that end the user's membership of `garage`, a row of useGarages. */
