@@ -27,6 +27,18 @@ function setPreviewFlag(page, key, isEnabled) {
   );
 }
 
+async function loadApp(page, url) {
+  const [bundleResponse] = await Promise.all([
+    page.waitForResponse((response) => response.request().resourceType() === 'script', {
+      timeout: NAVIGATION_TIMEOUT_MS,
+    }),
+    page.goto(url),
+  ]);
+  if (!bundleResponse.ok()) {
+    throw new Error(`The preview's bundle has status ${bundleResponse.status()}. See Metro's log.`);
+  }
+}
+
 function createFileActions(page) {
   return {
     /** Clicks `control`, and answers the picker that it opens with `[{ name, mimeType, buffer }]`. */
@@ -77,8 +89,8 @@ export async function launchPhone(browser, server, { account, garageId, ...conte
     account,
     apiUrl: proxy.url,
     ...createFileActions(page),
-    restartApp: () => page.goto('/'),
-    launchFromLink: (url) => page.goto(`/?link=${encodeURIComponent(url)}`),
+    restartApp: () => loadApp(page, '/'),
+    launchFromLink: (url) => loadApp(page, `/?link=${encodeURIComponent(url)}`),
     openLink: (url) =>
       page.evaluate((link) => location.assign(`#link=${encodeURIComponent(link)}`), url),
     denyPermissions: () => setPreviewFlag(page, SETTING_KEYS.isPermissionDenied, true),

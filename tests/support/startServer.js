@@ -1,4 +1,3 @@
-import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
@@ -7,7 +6,7 @@ import path from 'node:path';
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/database.js';
 import { getServerBinaryPath } from '../../dev/settings.js';
-import { isUrlReady, waitUntil } from '../../dev/waitUntil.js';
+import { createServerProcess } from './createServerProcess.js';
 import { listenOnLoopback } from './listenOnLoopback.js';
 import { startSmtpCatcher } from './startSmtpCatcher.js';
 
@@ -16,29 +15,6 @@ async function findFreePort() {
   const port = await listenOnLoopback(probe);
   await new Promise((resolve) => probe.close(resolve));
   return port;
-}
-
-function spawnServerProcess(binaryPath, environment) {
-  const child = spawn(binaryPath, { env: { ...process.env, RUST_LOG: 'warn', ...environment } });
-  const closed = new Promise((resolve) => child.once('close', resolve));
-  let log = '';
-  const appendToLog = (text) => (log += text);
-  child.stdout.on('data', appendToLog);
-  child.stderr.on('data', appendToLog);
-  child.on('error', appendToLog);
-
-  return {
-    pid: child.pid,
-    getLog: () => log,
-    assertRunning() {
-      if (child.exitCode !== null)
-        throw new Error(`${binaryPath} exited with ${child.exitCode}: ${log}`);
-    },
-    kill() {
-      child.kill('SIGKILL');
-      return closed;
-    },
-  };
 }
 
 /**
@@ -54,7 +30,7 @@ export async function startServer({ binaryPath = getServerBinaryPath(), environm
   const bindAddress = `127.0.0.1:${await findFreePort()}`;
   const apiUrl = `http://${bindAddress}`;
 
-  const serverProcess = spawnServerProcess(binaryPath, {
+  const serverProcess = createServerProcess(binaryPath, {
     BIND_ADDRESS: bindAddress,
     DATABASE_POOL_SIZE: '5',
     DATABASE_URL: databaseUrl,
@@ -75,18 +51,14 @@ export async function startServer({ binaryPath = getServerBinaryPath(), environm
     ]);
   }
 
-  function isHealthy() {
-    serverProcess.assertRunning();
-    return isUrlReady(`${apiUrl}/health`);
-  }
-
   try {
-    await waitUntil(isHealthy, { description: `${apiUrl}/health` });
+    await serverProcess.start();
   } catch (error) {
     await stop();
     throw error;
   }
 
-  const { pid, getLog } = serverProcess;
-  return { apiUrl, databaseUrl, mediaDirectory, pid, getLog, readMail: smtpCatcher.readMail, stop };
+  const { getPid, getLog, kill, restart } = serverProcess;
+  const { readMail } = smtpCatcher;
+  return { apiUrl, databaseUrl, mediaDirectory, getPid, getLog, readMail, kill, restart, stop };
 }
