@@ -15,7 +15,7 @@ import { createProgressTracker } from './progressTracker.js';
  * @param {boolean} options.hasNotes
  * @param {string} options.date the day of the export, as `YYYY-MM-DD`
  * @param {object} environment
- * @param {() => Promise<Record<string, Uint8Array>>} environment.loadFonts TTF files, keyed as FONT_FAMILY
+ * @param {() => Promise<Record<string, Uint8Array>>} environment.loadFonts TTF files by typeface name
  * @param {(photo: object) => Promise<Uint8Array | null>} environment.readPhotoBytes JPEG, if available
  * @param {AbortSignal} environment.signal
  * @param {(fraction: number) => void} environment.onProgress

@@ -27,16 +27,17 @@ export function buildHistory({ vehicle: vehicleFields, entry: entryFields, parts
 }
 
 // Relative to the repository root, where npm runs its scripts.
-const readFont = (path) => readFile(`node_modules/@expo-google-fonts/${path}.ttf`);
+const INTER_DIRECTORY = 'src/reports/pdf/fonts';
+const BARLOW_DIRECTORY = 'node_modules/@expo-google-fonts/barlow-condensed';
 
 async function loadFonts() {
+  const readBarlow = (style) =>
+    readFile(`${BARLOW_DIRECTORY}/${style}/BarlowCondensed_${style}.ttf`);
   return {
-    regular: await readFont('inter/400Regular/Inter_400Regular'),
-    strong: await readFont('inter/600SemiBold/Inter_600SemiBold'),
-    display: await readFont('barlow-condensed/700Bold/BarlowCondensed_700Bold'),
-    wordmark: await readFont(
-      'barlow-condensed/800ExtraBold_Italic/BarlowCondensed_800ExtraBold_Italic',
-    ),
+    regular: await readFile(`${INTER_DIRECTORY}/InterPdf_400Regular.ttf`),
+    strong: await readFile(`${INTER_DIRECTORY}/InterPdf_600SemiBold.ttf`),
+    display: await readBarlow('700Bold'),
+    wordmark: await readBarlow('800ExtraBold_Italic'),
   };
 }
 

@@ -15,7 +15,7 @@ import {
   setFontAndSize,
   setLineJoin,
   showText,
-} from 'pdf-lib';
+} from './pdfLib.js';
 import { PAGE } from './styles.js';
 
 const CAP_HEIGHT_RATIO = 0.72;

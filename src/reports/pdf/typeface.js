@@ -1,4 +1,4 @@
-import { PDFHexString } from 'pdf-lib';
+import { PDFHexString } from './pdfLib.js';
 
 const REPLACEMENT_CHARACTER = '□';
 const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
@@ -16,7 +16,7 @@ export function normalizeText(text) {
 
 /**
  * Measures and encodes text with a cache per character. pdf-lib's own text functions shape each
- * string again, which is some 50 times slower on Hermes and turns "10x20" into "10×20".
+ * string again, which is some 50 times slower on Hermes.
  *
  * @param {import('pdf-lib').PDFFont} font
  */

@@ -1,5 +1,5 @@
 import fontkit from '@pdf-lib/fontkit';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument } from './pdfLib.js';
 import { formatFullDate, joinDetails } from '../../domain/format.js';
 import { GARAGE_SECTIONS, VEHICLE_SECTIONS } from '../sections.js';
 import { drawContents, MAX_CONTENTS_COUNT } from './cover/contents.js';

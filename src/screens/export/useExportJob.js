@@ -6,21 +6,12 @@ import { getToday } from '../../domain/format.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { exportReport } from '../../reports/exportReport.js';
-import { FONT_ASSETS } from '../../theme/fonts.js';
-import { FONT_FAMILY } from '../../theme/tokens.js';
+import { loadPdfFonts } from './loadPdfFonts.js';
 
 const IDLE_JOB = { status: 'idle' };
 const WRITE_FAILURE_MESSAGE = "Couldn't make the report. Your records are safe.";
 const STORAGE_FAILURE_MESSAGE = getErrorMessage({ code: 'storage_failed' });
 const SHARE_FAILURE_MESSAGE = "Couldn't open the share sheet. The report is still ready to share.";
-
-async function loadFonts(files) {
-  const entries = Object.entries(FONT_FAMILY).map(async ([name, family]) => [
-    name,
-    await files.readAssetBytes(FONT_ASSETS[family]),
-  ]);
-  return Object.fromEntries(await Promise.all(entries));
-}
 
 async function saveFile(files, { bytes, ...file }) {
   try {
@@ -67,7 +58,7 @@ export function useExportJob() {
   function writeFile(scope, options, signal) {
     const environment = {
       signal,
-      loadFonts: () => loadFonts(files),
+      loadFonts: () => loadPdfFonts(files),
       readPhotoBytes: engine.readPhotoBytes,
       onProgress: (fraction) => setJob({ status: 'running', fraction }),
     };
