@@ -54,9 +54,11 @@ export class MemoryGarage {
   /** Stores `nextReplica` as the next revision, with `event` in the feed when there is one. */
   commitReplica(nextReplica, event) {
     this.revision += 1;
+    // The copy counts as changed, so the garage record always carries the latest revision.
+    const garageRecord = { ...getRecord(nextReplica, 'garages', this.id) };
     this.replica = COLLECTIONS.reduce(
       (replica, collection) => this.stampChanges(replica, collection),
-      nextReplica,
+      putRecords(nextReplica, 'garages', [garageRecord]),
     );
     if (event) this.recordEvent(event);
     for (const stream of this.streams) {

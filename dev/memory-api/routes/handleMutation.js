@@ -42,7 +42,7 @@ export function handleMutation(
 
     const response = buildResponse({ payload, previousReplica, replica: garage.replica });
     if (idempotencyKey) {
-      state.mutationLog.set(logKey, response);
+      state.mutationLog.set(logKey, { ...response, body: response.body && { isReplay: true } });
       garage.appliedMutations.push({
         id: idempotencyKey,
         userId: user.id,

@@ -24,7 +24,7 @@ async function uploadPhoto(request) {
   const { file, ...fields } = Object.fromEntries(request.body.entries());
   const bytes = new Uint8Array(await file.arrayBuffer());
   const response = createPhoto({ ...request, body: { ...fields, ...PHOTO_SIZE } });
-  request.state.media.writePhoto(response.body.id, bytes);
+  if (!response.body.isReplay) request.state.media.writePhoto(response.body.id, bytes);
   return response;
 }
 

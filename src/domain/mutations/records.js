@@ -25,7 +25,9 @@ export function createRecord(id, fields, { garageId, userId, editedAt }) {
   };
 }
 
+/** `editedAt` and `editedBy` keep the later of this edit and the record's last one. */
 export function editRecord(record, changes, { userId, editedAt }) {
+  if (editedAt < record.editedAt) return { ...record, ...changes };
   return { ...record, ...changes, updatedAt: editedAt, editedAt, editedBy: userId };
 }
 
