@@ -4,6 +4,7 @@ import { buildPhoto, buildVehicle } from '../../../tests/support/builders.js';
 import { listSheetNames, listSheetRows, readWorkbook } from '../../../tests/support/readReports.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
 import { buildHistory, JPEG_BYTES } from '../../../tests/support/reports.js';
+import { pressButtons, pressControl } from '../../../tests/support/screenControls.js';
 
 const history = buildHistory({
   entry: { laborCost: '60', notes: 'New crush washer' },
@@ -13,19 +14,16 @@ const photo = buildPhoto({ vehicleId: history.vehicles[0].id });
 
 async function openExport(options) {
   const app = await renderApp({ records: history, ...options });
-  const pressControl = async (role, name) =>
-    app.user.press(await screen.findByRole(role, { name }));
-  await pressControl('button', 'Account');
-  await pressControl('button', /^Export/);
+  await pressButtons('Account', /^Export/);
   await screen.findByRole('button', { name: 'Export PDF' });
 
   async function exportFile(formatLabel) {
     await pressControl('radio', new RegExp(formatLabel));
-    await pressControl('button', `Export ${formatLabel}`);
+    await pressButtons(`Export ${formatLabel}`);
     await screen.findByRole('heading', { name: 'Report ready' });
     return app.device.controls.sharedFiles.at(-1);
   }
-  return { ...app, pressControl, exportFile, sharedFiles: app.device.controls.sharedFiles };
+  return { ...app, exportFile, sharedFiles: app.device.controls.sharedFiles };
 }
 
 /** Starts an export and resolves, while its file is being saved, to a function that lets it go on. */
@@ -34,8 +32,8 @@ async function startPausedExport(app) {
   jest
     .spyOn(app.device.files, 'writeCacheFile')
     .mockReturnValueOnce(new Promise((resolve) => (finishSave = resolve)));
-  await app.pressControl('radio', /XLSX/);
-  await app.pressControl('button', 'Export XLSX');
+  await pressControl('radio', /XLSX/);
+  await pressButtons('Export XLSX');
   await screen.findByRole('progressbar', { name: 'Export progress', value: { now: 100 } });
   return () => act(async () => finishSave(app.device.controls.addFile('report.xlsx', '')));
 }
@@ -44,7 +42,7 @@ test('counts the records of each section and of those chosen', async () => {
   const app = await openExport();
   expect(screen.getByText('2')).toBeOnTheScreen();
 
-  await app.pressControl('checkbox', 'Service history, 1 entry');
+  await pressControl('checkbox', 'Service history, 1 entry');
 
   expect(screen.getByRole('checkbox', { name: 'Service history, 1 entry' })).not.toBeChecked();
   expect(screen.getByText('1')).toBeOnTheScreen();
@@ -52,8 +50,7 @@ test('counts the records of each section and of those chosen', async () => {
 
 test("shares one vehicle as XLSX, without the team's lists", async () => {
   const app = await openExport();
-  await app.pressControl('button', 'What to export: Whole garage');
-  await app.pressControl('button', /^Blue Streak/);
+  await pressButtons('What to export: Whole garage', /^Blue Streak/);
 
   const file = await app.exportFile('XLSX');
 
@@ -72,8 +69,7 @@ test('offers archived vehicles', async () => {
     records: { vehicles: [buildVehicle({ nickname: 'Old Red', archived: true })] },
   });
 
-  await app.pressControl('button', 'What to export: Whole garage');
-  await app.pressControl('button', /^Old Red/);
+  await pressButtons('What to export: Whole garage', /^Old Red/);
 
   expect(await screen.findByRole('button', { name: 'What to export: Old Red' })).toBeOnTheScreen();
 });
@@ -82,15 +78,15 @@ test('offers photos only for a PDF', async () => {
   const app = await openExport();
   expect(screen.getByRole('checkbox', { name: /^Photos/ })).toBeChecked();
 
-  await app.pressControl('radio', /XLSX/);
+  await pressControl('radio', /XLSX/);
 
   expect(screen.queryByRole('checkbox', { name: /^Photos/ })).toBeNull();
 });
 
 test('the switches leave out costs and notes', async () => {
   const app = await openExport();
-  await app.pressControl('switch', 'Costs');
-  await app.pressControl('switch', 'Notes');
+  await pressControl('switch', 'Costs');
+  await pressControl('switch', 'Notes');
 
   const { bytes } = await app.exportFile('XLSX');
 
@@ -128,7 +124,7 @@ test('downloads a photo that is not on the phone yet', async () => {
 
 test('a double tap shares one file', async () => {
   const app = await openExport();
-  await app.pressControl('radio', /XLSX/);
+  await pressControl('radio', /XLSX/);
   const button = screen.getByRole('button', { name: 'Export XLSX' });
 
   act(() => {
@@ -137,7 +133,7 @@ test('a double tap shares one file', async () => {
   });
 
   await screen.findByRole('heading', { name: 'Report ready' });
-  await app.pressControl('button', 'New export');
+  await pressButtons('New export');
   expect(app.sharedFiles).toHaveLength(1);
 });
 
@@ -145,7 +141,7 @@ test('Cancel returns to the same options and shares nothing', async () => {
   const app = await openExport();
   const resumeExport = await startPausedExport(app);
 
-  await app.pressControl('button', 'Cancel');
+  await pressButtons('Cancel');
   await resumeExport();
 
   expect(screen.getByText('Export canceled. Nothing was shared.')).toBeOnTheScreen();
@@ -157,7 +153,7 @@ test('leaving the screen during an export shares nothing', async () => {
   const app = await openExport();
   const resumeExport = await startPausedExport(app);
 
-  await app.pressControl('button', 'Back');
+  await pressButtons('Back');
   await resumeExport();
 
   expect(app.sharedFiles).toEqual([]);
@@ -166,11 +162,11 @@ test('leaving the screen during an export shares nothing', async () => {
 test('a full disk is explained, and "Try again" exports', async () => {
   const app = await openExport();
   jest.spyOn(app.device.files, 'writeCacheFile').mockRejectedValueOnce(new Error('ENOSPC'));
-  await app.pressControl('radio', /XLSX/);
+  await pressControl('radio', /XLSX/);
 
-  await app.pressControl('button', 'Export XLSX');
+  await pressButtons('Export XLSX');
   expect(await screen.findByRole('alert')).toHaveTextContent(/Free up some storage/);
-  await app.pressControl('button', 'Try again');
+  await pressButtons('Try again');
 
   await screen.findByRole('heading', { name: 'Report ready' });
   expect(app.sharedFiles).toHaveLength(1);
@@ -180,7 +176,7 @@ test('a failure while writing says that the records are safe', async () => {
   const app = await openExport();
   app.device.files.readAssetBytes.mockRejectedValue(new Error('The asset is unreadable'));
 
-  await app.pressControl('button', 'Export PDF');
+  await pressButtons('Export PDF');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     "Couldn't make the report. Your records are safe.",
@@ -193,7 +189,7 @@ test('the report can be shared again after the share sheet fails', async () => {
   await app.exportFile('XLSX');
   expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn't open the share sheet/);
 
-  await app.pressControl('button', 'Share');
+  await pressButtons('Share');
 
   expect(screen.queryByRole('alert')).toBeNull();
   expect(app.sharedFiles).toHaveLength(1);
@@ -201,8 +197,7 @@ test('the report can be shared again after the share sheet fails', async () => {
 
 test('says so when a teammate deletes the chosen vehicle', async () => {
   const app = await openExport();
-  await app.pressControl('button', 'What to export: Whole garage');
-  await app.pressControl('button', /^Blue Streak/);
+  await pressButtons('What to export: Whole garage', /^Blue Streak/);
 
   await app.submitRemotely('vehicle/delete', { id: history.vehicles[0].id });
 

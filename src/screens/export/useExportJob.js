@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import { getErrorMessage } from '../../domain/errorMessages.js';
 import { getToday } from '../../domain/format.js';
 import { useDevice } from '../../hooks/useDevice.js';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { exportReport } from '../../reports/exportReport.js';
 import { loadPdfFonts } from './loadPdfFonts.js';
@@ -31,7 +32,7 @@ export function useExportJob() {
   const { engine } = useRuntime();
   const [job, setJob] = useState(IDLE_JOB);
   const abortControllerRef = useRef(null);
-  const isSharingRef = useRef(false);
+  const { runAction } = useExclusiveAction();
 
   const resetJob = useCallback(() => {
     abortControllerRef.current?.abort();
@@ -41,18 +42,17 @@ export function useExportJob() {
   // The share sheet must not open over another screen.
   useFocusEffect(useCallback(() => resetJob, [resetJob]));
 
-  async function shareFile(file) {
-    // Android rejects a second request while its share sheet is open.
-    if (isSharingRef.current) return;
-    isSharingRef.current = true;
+  async function openShareSheet(file) {
     setJob({ status: 'ready', file });
     try {
       await sharing.shareFile(file.uri, { mimeType: file.mimeType, title: file.name });
     } catch {
       setJob({ status: 'ready', file, errorMessage: SHARE_FAILURE_MESSAGE });
     }
-    isSharingRef.current = false;
   }
+
+  // Android rejects a second request while its share sheet is open.
+  const shareFile = (file) => runAction(() => openShareSheet(file));
 
   /** Resolves to `{ file }` or `{ errorMessage }`. */
   function writeFile(scope, options, signal) {
