@@ -2,7 +2,12 @@ import { MIN_TOUCH_SIZE } from '../../theme/tokens.js';
 import { Column, Row } from './Flex.js';
 import { Text } from './Text.js';
 
-const LAYOUT = { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 4, columnGap: 12 };
+const LAYOUT = {
+  alignContent: 'center',
+  minHeight: MIN_TOUCH_SIZE,
+  paddingHorizontal: 4,
+  columnGap: 12,
+};
 
 /** `trailing` sits at the right: a TextButton, or a Text with the label variant. */
 export function SectionHeader({ title, trailing }) {
