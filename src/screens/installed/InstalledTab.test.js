@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPart, buildServicePart } from '../../../tests/support/builders.js';
 import { buildOilChangeRecords } from '../../../tests/support/oilChangeRecords.js';
 import { renderVehicleTab } from '../../../tests/support/renderVehicleTab.js';
+import { fillFields, pressButtons, pressControl } from '../../../tests/support/screenControls.js';
 
 const { entry, part, servicePart, records } = buildOilChangeRecords();
 const hub = buildPart({ name: 'Front hubs', lifeMileage: 3000, lifeUnit: 'mi' });
@@ -29,26 +30,24 @@ test('lists a part past its life under "Watch these"', async () => {
 });
 
 test('Replaced says how long a part lasted', async () => {
-  const app = await openInstalledParts();
+  await openInstalledParts();
 
-  await app.pressControl('radio', 'Replaced');
+  await pressControl('radio', 'Replaced');
 
   expect(await screen.findByText('Replaced Jun 14, 2025 after 2,938 mi')).toBeOnTheScreen();
 });
 
 test("edits a consumable's date, mileage, quantity, cost, position and notes", async () => {
   const app = await openInstalledParts({ serviceParts: [servicePart] });
-  await app.pressControl('radio', 'Consumables');
-  await app.pressButton(/Oil filter/);
+  await pressControl('radio', 'Consumables');
+  await pressButtons(/Oil filter/);
 
-  await app.pressButton(/^Date/);
+  await pressButtons(/^Date/);
   await app.pickDate('2025-09-10');
-  await app.fillField('Mileage', '149100');
-  await app.fillField('Quantity', '2');
-  await app.fillField('Cost each', '9,50');
-  await app.pressButton('Front left');
-  await app.fillField('Notes', 'The first one leaked');
-  await app.pressButton('Save');
+  await fillFields({ Mileage: '149100', Quantity: '2', 'Cost each': '9,50' });
+  await pressButtons('Front left');
+  await fillFields({ Notes: 'The first one leaked' });
+  await pressButtons('Save');
 
   expect(await screen.findByText('Fitted Sep 10, 2025 at 149,100 mi')).toBeOnTheScreen();
   await app.expectServerRecords('serviceParts', [
@@ -57,30 +56,29 @@ test("edits a consumable's date, mileage, quantity, cost, position and notes", a
 });
 
 test('a part that is no longer on the car moves to Replaced', async () => {
-  const app = await openInstalledParts({ serviceParts: [servicePart] });
+  await openInstalledParts({ serviceParts: [servicePart] });
 
-  await app.pressButton(/Oil filter/);
-  await app.pressControl('switch', 'No longer on the car');
-  await app.pressButton('Save');
-  await app.pressControl('radio', 'Replaced');
+  await pressButtons(/Oil filter/);
+  await pressControl('switch', 'No longer on the car');
+  await pressButtons('Save');
+  await pressControl('radio', 'Replaced');
 
   expect(await screen.findByText('Removed')).toBeOnTheScreen();
 });
 
 test('"+" opens the service form at the part picker', async () => {
-  const app = await openInstalledParts();
+  await openInstalledParts();
 
-  await app.pressButton('Add installed part');
-  await app.pressButton('Front hubs');
+  await pressButtons('Add installed part', 'Front hubs');
 
   expect(await screen.findByRole('button', { name: 'Edit Front hubs' })).toBeOnTheScreen();
 });
 
 test('a Viewer has no "+", and a part opens its entry', async () => {
-  const app = await openInstalledParts({ role: 'viewer' });
+  await openInstalledParts({ role: 'viewer' });
   expect(screen.queryByRole('button', { name: 'Add installed part' })).toBeNull();
 
-  await app.pressButton(/Oil filter/);
+  await pressButtons(/Oil filter/);
 
   expect(await screen.findByRole('heading', { name: 'Service entry' })).toBeOnTheScreen();
 });

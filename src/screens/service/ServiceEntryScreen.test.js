@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPart } from '../../../tests/support/builders.js';
 import { buildOilChangeRecords } from '../../../tests/support/oilChangeRecords.js';
 import { renderVehicleTab } from '../../../tests/support/renderVehicleTab.js';
+import { fillFields, pressButtons } from '../../../tests/support/screenControls.js';
 
 const { entry, part, servicePart, records } = buildOilChangeRecords();
 
@@ -11,16 +12,16 @@ async function openEntry({ role, ...otherRecords } = {}) {
     role,
     records: { ...records, ...otherRecords },
   });
-  await app.pressButton(/Oil change/);
+  await pressButtons(/Oil change/);
   return app;
 }
 
 test("a part follows its entry's new mileage", async () => {
   const app = await openEntry();
 
-  await app.pressButton('Edit entry');
-  await app.fillField('Mileage', '149,500');
-  await app.pressButton('Save');
+  await pressButtons('Edit entry');
+  await fillFields({ Mileage: '149,500' });
+  await pressButtons('Save');
 
   expect(await screen.findByText('149,500 mi')).toBeOnTheScreen();
   await app.expectServerRecords('serviceParts', [{ mileage: 149_500, hasOwnMileage: false }]);
@@ -28,14 +29,14 @@ test("a part follows its entry's new mileage", async () => {
 
 test("saving the form keeps a teammate's change to a part", async () => {
   const app = await openEntry();
-  await app.pressButton('Edit entry');
-  await app.fillField('Title', 'Oil and filter');
+  await pressButtons('Edit entry');
+  await fillFields({ Title: 'Oil and filter' });
 
   await app.submitRemotely('servicePart/update', {
     id: servicePart.id,
     changes: { quantity: '2' },
   });
-  await app.pressButton('Save');
+  await pressButtons('Save');
 
   await app.expectServerRecords('serviceEntries', [{ title: 'Oil and filter' }]);
   await app.expectServerRecords('serviceParts', [{ quantity: '2' }]);
@@ -44,9 +45,7 @@ test("saving the form keeps a teammate's change to a part", async () => {
 test('adds a part to a stored entry', async () => {
   const app = await openEntry({ serviceParts: [] });
 
-  await app.pressButton('Add part');
-  await app.pressButton('Oil filter');
-  await app.pressButton('Save');
+  await pressButtons('Add part', 'Oil filter', 'Save');
 
   await app.expectServerRecords('parts', [{ qtyOnHand: '2' }]);
 });
@@ -56,10 +55,7 @@ test('relinking a part returns stock to the old part and takes it from the new o
     parts: [part, buildPart({ name: 'Race filter', qtyOnHand: '8' })],
   });
 
-  await app.pressButton(/Oil filter/);
-  await app.pressButton('Inventory part: Oil filter');
-  await app.pressButton('Race filter');
-  await app.pressButton('Save');
+  await pressButtons(/Oil filter/, 'Inventory part: Oil filter', 'Race filter', 'Save');
 
   await app.expectServerRecords('serviceParts', [{ name: 'Race filter' }]);
   const stock = app.listServerRecords('parts').map(({ name, qtyOnHand }) => [name, qtyOnHand]);
@@ -68,11 +64,10 @@ test('relinking a part returns stock to the old part and takes it from the new o
 
 test('deleting a part returns it to stock, also from a changed editor', async () => {
   const app = await openEntry();
-  await app.pressButton(/Oil filter/);
-  await app.fillField('Quantity', '0');
+  await pressButtons(/Oil filter/);
+  await fillFields({ Quantity: '0' });
 
-  await app.pressButton('Delete from entry');
-  await app.pressButton('Delete');
+  await pressButtons('Delete from entry', 'Delete');
 
   expect(await screen.findByRole('button', { name: 'Edit entry' })).toBeOnTheScreen();
   await app.expectServerRecords('parts', [{ qtyOnHand: '4' }]);
@@ -81,18 +76,18 @@ test('deleting a part returns it to stock, also from a changed editor', async ()
 test('deleting the entry says what returns to stock', async () => {
   const app = await openEntry();
 
-  await app.pressButton('Delete entry');
+  await pressButtons('Delete entry');
   expect(await screen.findByText('1 part returns to stock.')).toBeOnTheScreen();
-  await app.pressButton('Delete');
+  await pressButtons('Delete');
 
   expect(await screen.findByText('No service yet')).toBeOnTheScreen();
   await app.expectServerRecords('parts', [{ qtyOnHand: '4' }]);
 });
 
 test('"Log again" starts a new entry with the same parts at the current mileage', async () => {
-  const app = await openEntry();
+  await openEntry();
 
-  await app.pressButton('Log again');
+  await pressButtons('Log again');
 
   expect(await screen.findByRole('button', { name: 'Edit Oil filter' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Mileage')).toHaveDisplayValue('150,000');

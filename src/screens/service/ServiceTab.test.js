@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildServiceEntry } from '../../../tests/support/builders.js';
 import { buildOilChangeRecords } from '../../../tests/support/oilChangeRecords.js';
 import { renderVehicleTab } from '../../../tests/support/renderVehicleTab.js';
+import { fillFields, pressButtons, pressControl } from '../../../tests/support/screenControls.js';
 
 const { vehicle, entry, records } = buildOilChangeRecords();
 const brakeJob = buildServiceEntry({
@@ -27,31 +28,30 @@ test('lists entries under their month with mileage, part count and cost', async 
 });
 
 test('finds an entry by the name of its part', async () => {
-  const app = await openHistory();
+  await openHistory();
 
-  await app.fillField('Search titles, notes, parts', 'filter');
+  await fillFields({ 'Search titles, notes, parts': 'filter' });
 
   expect(await screen.findByText('1 of 2 entries')).toBeOnTheScreen();
   expect(screen.getByText('Oil change')).toBeOnTheScreen();
 });
 
 test('filters by type until the chip is tapped again', async () => {
-  const app = await openHistory();
+  await openHistory();
 
-  await app.pressControl('radio', 'Brakes');
+  await pressControl('radio', 'Brakes');
   expect(screen.queryByText('Oil change')).toBeNull();
 
-  await app.pressControl('radio', 'Brakes');
+  await pressControl('radio', 'Brakes');
   expect(screen.getByText('Oil change')).toBeOnTheScreen();
 });
 
 test('filters by a date range', async () => {
   const app = await openHistory();
 
-  await app.pressButton('Any date');
-  await app.pressButton('From: Any');
+  await pressButtons('Any date', 'From: Any');
   await app.pickDate('2025-10-01');
-  await app.pressButton('Show entries');
+  await pressButtons('Show entries');
 
   expect(await screen.findByRole('button', { name: 'Since Oct 1, 2025' })).toBeOnTheScreen();
   expect(screen.getByText('Rear pads')).toBeOnTheScreen();
@@ -59,21 +59,21 @@ test('filters by a date range', async () => {
 });
 
 test('names the filters that match nothing, and clears them', async () => {
-  const app = await openHistory();
+  await openHistory();
 
-  await app.fillField('Search titles, notes, parts', 'clutch');
-  await app.pressControl('radio', 'Engine');
+  await fillFields({ 'Search titles, notes, parts': 'clutch' });
+  await pressControl('radio', 'Engine');
   expect(await screen.findByText('Nothing found for “clutch” · Engine.')).toBeOnTheScreen();
 
-  await app.pressButton('Clear filters');
+  await pressButtons('Clear filters');
   expect(await screen.findByText('Oil change')).toBeOnTheScreen();
 });
 
 test('opens spending by type and month for a chosen year', async () => {
-  const app = await openHistory();
+  await openHistory();
 
-  await app.pressButton(/^Spending/);
-  await app.pressControl('radio', '2025');
+  await pressButtons(/^Spending/);
+  await pressControl('radio', '2025');
 
   expect(await screen.findByText('$68.95')).toBeOnTheScreen();
   expect(screen.getByText('Highest: October 2025, $60')).toBeOnTheScreen();

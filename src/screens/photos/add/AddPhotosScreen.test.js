@@ -3,6 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { buildPhoto } from '../../../../tests/support/builders.js';
 import { buildOilChangeRecords } from '../../../../tests/support/oilChangeRecords.js';
 import { renderVehicleTab } from '../../../../tests/support/renderVehicleTab.js';
+import {
+  fillFields,
+  openTab,
+  pressButtons,
+  pressControl,
+} from '../../../../tests/support/screenControls.js';
 
 const { vehicle, entry, records } = buildOilChangeRecords();
 const PORTRAIT = { uri: 'file:///library/portrait.jpg', width: 3024, height: 4032 };
@@ -11,23 +17,22 @@ const SMALL = { uri: 'file:///library/small.jpg', width: 800, height: 600 };
 async function openAddPhotos({ photoCount = 0 } = {}) {
   const photos = Array.from({ length: photoCount }, () => buildPhoto({ vehicleId: vehicle.id }));
   const app = await renderVehicleTab('Photos', { records: { ...records, photos } });
-  await app.pressButton('Add photos');
+  await pressButtons('Add photos');
   return app;
 }
 
 async function pickPhotos(app, photos) {
   app.device.pickers.pickPhotos.mockResolvedValue({ status: 'picked', photos });
-  await app.pressButton('Choose from library');
+  await pressButtons('Choose from library');
 }
 
 test('a camera photo is resized to 2048 px and saved with its caption, as the cover', async () => {
   const app = await openAddPhotos();
 
-  await app.pressButton('Take a photo');
-  await app.pressButton('Take photo');
-  await app.fillField('Caption', 'On the grid');
-  await app.pressControl('radio', 'Use as cover');
-  await app.pressButton('Save 1 photo');
+  await pressButtons('Take a photo', 'Take photo');
+  await fillFields({ Caption: 'On the grid' });
+  await pressControl('radio', 'Use as cover');
+  await pressButtons('Save 1 photo');
 
   await app.expectServerRecords('photos', [{ caption: 'On the grid' }]);
   await app.expectServerRecords('vehicles', [
@@ -42,12 +47,11 @@ test('a camera photo is resized to 2048 px and saved with its caption, as the co
 test('a square crop is applied and keeps the typed caption', async () => {
   const app = await openAddPhotos();
   await pickPhotos(app, [PORTRAIT]);
-  await app.fillField('Caption', 'Cage');
+  await fillFields({ Caption: 'Cage' });
 
-  await app.pressButton('Crop');
-  await app.pressControl('radio', 'Square');
-  await app.pressButton('Done');
-  await app.pressButton('Save 1 photo');
+  await pressButtons('Crop');
+  await pressControl('radio', 'Square');
+  await pressButtons('Done', 'Save 1 photo');
 
   await app.expectServerRecords('photos', [{ caption: 'Cage' }]);
   expect(app.device.images.cropAndResize).toHaveBeenCalledWith(PORTRAIT.uri, {
@@ -64,9 +68,9 @@ test('after one of several photos fails, a second Save adds only that one', asyn
     .mockRejectedValueOnce(new Error('decoding failed'));
   await pickPhotos(app, [PORTRAIT, SMALL]);
 
-  await app.pressButton('Save 2 photos');
+  await pressButtons('Save 2 photos');
   expect(await screen.findByText(/be read as a photo/)).toBeOnTheScreen();
-  await app.pressButton('Save 1 photo');
+  await pressButtons('Save 1 photo');
 
   expect(await screen.findByText('2 of 50')).toBeOnTheScreen();
   expect(cropAndResize.mock.calls.map(([uri]) => uri)).toEqual([
@@ -76,12 +80,21 @@ test('after one of several photos fails, a second Save adds only that one', asyn
   ]);
 });
 
+test('an unreadable file is left out of a selection, with a message', async () => {
+  const app = await openAddPhotos();
+
+  await pickPhotos(app, [{ uri: 'file:///library/broken.jpg', width: 0, height: 0 }, SMALL]);
+
+  expect(await screen.findByText('Left out 1 file that could not be read.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save 1 photo' })).toBeOnTheScreen();
+});
+
 test('closing with an unsaved photo asks first', async () => {
   const app = await openAddPhotos();
   await pickPhotos(app, [SMALL]);
   await screen.findByLabelText('Caption');
 
-  await app.pressButton('Close');
+  await pressButtons('Close');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
@@ -94,8 +107,7 @@ test.each([
   app.device.camera.requestPermission.mockResolvedValue(false);
   app.device.pickers.pickPhotos.mockResolvedValue({ status: 'denied', photos: [] });
 
-  await app.pressButton(buttonName);
-  await app.pressButton('Open Settings');
+  await pressButtons(buttonName, 'Open Settings');
 
   expect(screen.getByText(explanation)).toBeOnTheScreen();
   expect(app.device.openSettings).toHaveBeenCalledTimes(1);
@@ -104,7 +116,7 @@ test.each([
 test('the library offers only as many photos as the gallery has room for', async () => {
   const app = await openAddPhotos({ photoCount: 48 });
 
-  await app.pressButton('Choose from library');
+  await pressButtons('Choose from library');
 
   expect(app.device.pickers.pickPhotos).toHaveBeenCalledWith({ limit: 2 });
 });
@@ -118,15 +130,15 @@ test('a gallery of 50 photos takes no more', async () => {
 
 test('a receipt shows on its entry and not in the gallery', async () => {
   const app = await renderVehicleTab('Service History', { records });
-  await app.pressButton(/Oil change/);
+  await pressButtons(/Oil change/);
 
-  await app.pressButton('Add photos');
+  await pressButtons('Add photos');
   await pickPhotos(app, [SMALL]);
-  await app.pressButton('Save 1 photo');
+  await pressButtons('Save 1 photo');
 
   expect(await screen.findByRole('button', { name: /^Photo from/ })).toBeOnTheScreen();
   await app.expectServerRecords('photos', [{ serviceEntryId: entry.id }]);
-  await app.pressButton('Back');
-  await app.pressControl('tab', 'Photos');
+  await pressButtons('Back');
+  await openTab('Photos');
   expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
 });

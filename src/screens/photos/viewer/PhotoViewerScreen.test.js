@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPhoto, buildVehicle } from '../../../../tests/support/builders.js';
 import { renderVehicleTab } from '../../../../tests/support/renderVehicleTab.js';
+import { fillFields, pressButtons } from '../../../../tests/support/screenControls.js';
 
 const vehicle = buildVehicle();
 const photos = [
@@ -11,18 +12,17 @@ const photos = [
 
 async function openGridPhoto(role) {
   const app = await renderVehicleTab('Photos', { role, records: { vehicles: [vehicle], photos } });
-  await app.pressButton('Photo: Grid');
+  await pressButtons('Photo: Grid');
   await screen.findByRole('heading', { name: '2 of 2' });
   return app;
 }
 
 test('edits the caption', async () => {
-  const app = await openGridPhoto();
+  await openGridPhoto();
 
-  await app.pressButton('Photo options');
-  await app.pressButton('Edit caption');
-  await app.fillField('Caption', 'Front row');
-  await app.pressButton('Save');
+  await pressButtons('Photo options', 'Edit caption');
+  await fillFields({ Caption: 'Front row' });
+  await pressButtons('Save');
 
   expect(await screen.findByText('Front row')).toBeOnTheScreen();
 });
@@ -30,21 +30,17 @@ test('edits the caption', async () => {
 test('sets and clears the cover', async () => {
   const app = await openGridPhoto();
 
-  await app.pressButton('Photo options');
-  await app.pressButton('Use as cover');
+  await pressButtons('Photo options', 'Use as cover');
   await app.expectServerRecords('vehicles', [{ coverPhotoId: photos[1].id }]);
 
-  await app.pressButton('Photo options');
-  await app.pressButton('Stop using as cover');
+  await pressButtons('Photo options', 'Stop using as cover');
   await app.expectServerRecords('vehicles', [{ coverPhotoId: null }]);
 });
 
 test('deletes the photo and returns to the grid', async () => {
   const app = await openGridPhoto();
 
-  await app.pressButton('Photo options');
-  await app.pressButton('Delete photo');
-  await app.pressButton('Delete');
+  await pressButtons('Photo options', 'Delete photo', 'Delete');
 
   expect(await screen.findByText('1 of 50')).toBeOnTheScreen();
   await app.expectServerRecords('photos', [{ caption: 'Podium' }]);
