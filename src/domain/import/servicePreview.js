@@ -1,19 +1,7 @@
+import { findServiceType } from '../service/serviceTypes.js';
 import { resolveDateOrder, resolveDecimalSeparator } from './questions.js';
 import { listCells, readRows } from './readRows.js';
 import { SERVICE_FIELDS } from './serviceFields.js';
-
-// The first match wins, so "Engine oil" is an oil change.
-const TYPE_PATTERNS = [
-  ['oil', /\boil\b/i],
-  ['brakes', /\b(brakes?|pads?|rotors?|calipers?)\b/i],
-  ['tech_prep', /\b(tech|tech_prep|inspection)\b/i],
-  ['suspension', /\b(suspension|alignment|shocks?|struts?|coilovers?)\b/i],
-  ['engine', /\b(engine|spark plugs?|timing|coolant)\b/i],
-];
-
-function findServiceType(text) {
-  return TYPE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'other';
-}
 
 function getEntryKey({ date, mileage, title }) {
   return `${date} ${mileage} ${title.toLowerCase()}`;

@@ -7,6 +7,7 @@ import { getErrorMessage } from '../../domain/errorMessages.js';
 import { ImportFileError } from '../../domain/import/ImportFileError.js';
 import { buildRequestRows } from '../../domain/import/importPlan.js';
 import { useDevice } from '../../hooks/useDevice.js';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { useGarage } from '../../hooks/useGarage.js';
 import { useSubmit } from '../../hooks/useSubmit.js';
 
@@ -26,10 +27,9 @@ export function ImportFooter({ kind, target, draft, onImported }) {
   const submit = useSubmit();
   const blockedReason = getBlockedReason(draft, useGarage().canEdit);
   const [errorMessage, setErrorMessage] = useState(null);
-  const [isImporting, setIsImporting] = useState(false);
+  const { runAction, isBusy } = useExclusiveAction();
 
   async function importRows() {
-    setIsImporting(true);
     setErrorMessage(null);
     try {
       const rows = buildRequestRows(plan.importedRows, createId);
@@ -38,7 +38,6 @@ export function ImportFooter({ kind, target, draft, onImported }) {
       onImported(plan);
     } catch (error) {
       setErrorMessage(error instanceof ImportFileError ? error.message : getErrorMessage(error));
-      setIsImporting(false);
     }
   }
 
@@ -49,8 +48,8 @@ export function ImportFooter({ kind, target, draft, onImported }) {
       <Button
         label={blockedReason ? 'Import' : `Import ${kind.formatRowCount(plan.importedRows.length)}`}
         isDisabled={blockedReason !== null}
-        isBusy={isImporting}
-        onPress={importRows}
+        isBusy={isBusy}
+        onPress={() => runAction(importRows)}
       />
     </Footer>
   );

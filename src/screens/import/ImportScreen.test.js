@@ -2,12 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPart } from '../../../tests/support/builders.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
+import { openTab, pressButtons, pressControl } from '../../../tests/support/screenControls.js';
 
 const rotor = buildPart({ name: 'Rotor', partNumber: 'BR-1', location: 'Shelf A', qtyOnHand: '1' });
 
 async function openImport(parts = []) {
   const app = await renderApp({ role: 'editor', records: { parts } });
-  const pressButton = async (name) => app.user.press(await screen.findByRole('button', { name }));
 
   async function chooseFile(text, metadata) {
     const uri = app.device.controls.addFile('spares.csv', text);
@@ -17,7 +17,7 @@ async function openImport(parts = []) {
       size: text.length,
       ...metadata,
     });
-    await pressButton('Choose CSV file');
+    await pressButtons('Choose CSV file');
   }
 
   function expectServerParts(expectedParts) {
@@ -26,16 +26,16 @@ async function openImport(parts = []) {
     );
   }
 
-  await app.user.press(await screen.findByRole('tab', { name: 'Parts' }));
-  await pressButton('Import parts');
-  return { ...app, pressButton, chooseFile, expectServerParts };
+  await openTab('Parts');
+  await pressButtons('Import parts');
+  return { ...app, chooseFile, expectServerParts };
 }
 
 test('updates an existing part with the cells that are not blank', async () => {
-  const { chooseFile, pressButton, expectServerParts } = await openImport([rotor]);
+  const { chooseFile, expectServerParts } = await openImport([rotor]);
   await chooseFile('name,part_number,qty,location\nFront rotor,BR-1,6,\nStuds,,a few,');
 
-  await pressButton('Import 1 part');
+  await pressButtons('Import 1 part');
 
   expect(await screen.findByText('1 imported, 1 skipped')).toBeOnTheScreen();
   expect(screen.getByText('Row 3 · Studs')).toBeOnTheScreen();
@@ -43,34 +43,31 @@ test('updates an existing part with the cells that are not blank', async () => {
 });
 
 test('skips existing part numbers on request', async () => {
-  const { user, chooseFile } = await openImport([rotor]);
+  const { chooseFile } = await openImport([rotor]);
   await chooseFile('name,part_number\nFront rotor,BR-1');
 
-  await user.press(await screen.findByRole('radio', { name: 'Skip the row' }));
+  await pressControl('radio', 'Skip the row');
 
   expect(screen.getByText('This part number is already here')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
 });
 
 test('asks for a name column that it does not recognize', async () => {
-  const { chooseFile, pressButton, expectServerParts } = await openImport();
+  const { chooseFile, expectServerParts } = await openImport();
   await chooseFile('Bezeichnung;Qty\nÖlfilter;2');
   await screen.findByText('Choose the column for Name.');
 
-  await pressButton('Name: Choose a column');
-  await pressButton('Bezeichnung');
-  await pressButton('Import 1 part');
+  await pressButtons('Name: Choose a column', 'Bezeichnung', 'Import 1 part');
 
   await expectServerParts([{ name: 'Ölfilter', qtyOnHand: '2' }]);
 });
 
 test('keeps the first row of a file without column names', async () => {
-  const { user, chooseFile, pressButton } = await openImport();
+  const { chooseFile } = await openImport();
   await chooseFile('Rotor,2\nHub,1');
 
-  await user.press(await screen.findByRole('switch', { name: 'First row has column names' }));
-  await pressButton('Name: Choose a column');
-  await pressButton('Column A');
+  await pressControl('switch', 'First row has column names');
+  await pressButtons('Name: Choose a column', 'Column A');
 
   expect(await screen.findByText('Row 1 · Rotor')).toBeOnTheScreen();
 });
@@ -96,21 +93,21 @@ test('refuses an oversized file without reading it', async () => {
 });
 
 test('keeps the preview when the phone cannot store the import', async () => {
-  const { device, chooseFile, pressButton } = await openImport();
+  const { device, chooseFile } = await openImport();
   await chooseFile('name\nRotor');
   jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
   jest.spyOn(device.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
 
-  await pressButton('Import 1 part');
+  await pressButtons('Import 1 part');
 
   expect(await screen.findByText(/save on this phone/)).toBeOnTheScreen();
   expect(screen.getByText('Row 2 · Rotor')).toBeOnTheScreen();
 });
 
 test('shares a template', async () => {
-  const { device, pressButton } = await openImport();
+  const { device } = await openImport();
 
-  await pressButton('Share a template');
+  await pressButtons('Share a template');
 
   await waitFor(() =>
     expect(device.controls.sharedFiles).toMatchObject([

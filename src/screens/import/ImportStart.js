@@ -22,6 +22,7 @@ import { readTable } from '../../domain/import/readTable.js';
 import { buildTemplateBytes } from '../../domain/import/template.js';
 import { MAX_IMPORT_ROWS } from '../../domain/limits.js';
 import { useDevice } from '../../hooks/useDevice.js';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 
 const READ_FAILURE = 'That file couldn’t be opened. If it is in a cloud drive, download it first.';
 
@@ -55,11 +56,10 @@ function ColumnGuide({ fields }) {
 export function ImportStart({ kind, target, onRead }) {
   const { pickers, files, sharing } = useDevice();
   const [errorMessage, setErrorMessage] = useState(null);
-  const [isReading, setIsReading] = useState(false);
+  const { runAction, isBusy } = useExclusiveAction();
 
   async function chooseFile() {
     setErrorMessage(null);
-    setIsReading(true);
     try {
       const pickedFile = await pickers.pickDocument();
       if (!pickedFile) return;
@@ -68,8 +68,6 @@ export function ImportStart({ kind, target, onRead }) {
       onRead({ name, table: readTable({ name, bytes: await files.readBytes(uri) }, kind.fields) });
     } catch (error) {
       setErrorMessage(error instanceof ImportFileError ? error.message : READ_FAILURE);
-    } finally {
-      setIsReading(false);
     }
   }
 
@@ -86,7 +84,12 @@ export function ImportStart({ kind, target, onRead }) {
   const footer = (
     <Footer>
       <Notice message={errorMessage} tone="danger" />
-      <Button label="Choose CSV file" icon={faFileImport} isBusy={isReading} onPress={chooseFile} />
+      <Button
+        label="Choose CSV file"
+        icon={faFileImport}
+        isBusy={isBusy}
+        onPress={() => runAction(chooseFile)}
+      />
     </Footer>
   );
   return (

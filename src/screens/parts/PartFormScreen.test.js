@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import { buildPart } from '../../../tests/support/builders.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
+import { fillFields, openTab, pressButtons } from '../../../tests/support/screenControls.js';
 
 const part = buildPart({ name: 'Oil filter', partNumber: 'B6Y1', brand: 'Mazda', qtyOnHand: '10' });
 
 async function openForm(...buttonNames) {
   const app = await renderApp({ role: 'editor', records: { parts: [part] } });
-  await app.user.press(await screen.findByRole('tab', { name: 'Parts' }));
-  for (const name of buttonNames) await app.user.press(await screen.findByRole('button', { name }));
+  await openTab('Parts');
+  await pressButtons(...buttonNames);
   return app;
 }
 
@@ -22,11 +23,8 @@ async function expectServerPart(app, fields) {
 test('saves a part with a decimal comma and a suggested brand', async () => {
   const app = await openForm('Add part');
 
-  await app.user.paste(screen.getByLabelText('Name'), 'Air filter');
-  await app.user.paste(screen.getByLabelText('Quantity'), '2');
-  await app.user.paste(screen.getByLabelText('Unit cost'), '15,65');
-  await app.user.press(screen.getByRole('button', { name: 'Mazda' }));
-  await app.user.press(screen.getByRole('button', { name: 'Save' }));
+  await fillFields({ Name: 'Air filter', Quantity: '2', 'Unit cost': '15,65' });
+  await pressButtons('Mazda', 'Save');
 
   await expectServerPart(app, {
     name: 'Air filter',
@@ -38,29 +36,29 @@ test('saves a part with a decimal comma and a suggested brand', async () => {
 });
 
 test('shows each fault under its field', async () => {
-  const { user } = await openForm('Add part');
+  await openForm('Add part');
 
-  await user.paste(screen.getByLabelText('Minimum'), 'two');
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await fillFields({ Minimum: 'two' });
+  await pressButtons('Save');
 
   expect(await screen.findByText('Enter the part’s name.')).toBeOnTheScreen();
   expect(screen.getByText('Enter a number.')).toBeOnTheScreen();
 });
 
 test('warns about another part’s number', async () => {
-  const { user } = await openForm('Add part');
+  await openForm('Add part');
 
-  await user.paste(screen.getByLabelText('Part number'), 'b6y1 ');
+  await fillFields({ 'Part number': 'b6y1 ' });
 
   expect(screen.getByText(/Oil filter already has this part number/)).toBeOnTheScreen();
 });
 
 test('keeps what a teammate used while the part was being renamed', async () => {
   const app = await openForm(/Oil filter/, 'Edit part');
-  await app.user.paste(screen.getByLabelText('Name'), 'Oil filter, OEM');
+  await fillFields({ Name: 'Oil filter, OEM' });
 
   await app.submitRemotely('part/moveStock', { id: randomUUID(), partId: part.id, delta: '-2' });
-  await app.user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButtons('Save');
 
   await expectServerPart(app, { name: 'Oil filter, OEM', qtyOnHand: '8' });
 });

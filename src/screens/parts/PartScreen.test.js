@@ -7,21 +7,21 @@ import {
   buildVehicle,
 } from '../../../tests/support/builders.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
+import { fillFields, openTab, pressButtons } from '../../../tests/support/screenControls.js';
 
 const part = buildPart({ name: 'Front rotor', qtyOnHand: '1', minQty: '4' });
 
 async function openPart({ role = 'editor', ...records } = {}) {
   const app = await renderApp({ role, records: { parts: [part], ...records } });
-  const pressButton = async (name) => app.user.press(await screen.findByRole('button', { name }));
-  await app.user.press(await screen.findByRole('tab', { name: 'Parts' }));
-  await pressButton(/Front rotor/);
-  return { ...app, pressButton };
+  await openTab('Parts');
+  await pressButtons(/Front rotor/);
+  return app;
 }
 
 test('takes stock down to zero and no further', async () => {
-  const { pressButton } = await openPart();
+  await openPart();
 
-  await pressButton('Decrease stock');
+  await pressButtons('Decrease stock');
 
   expect(await screen.findByLabelText('0 on hand, minimum 4')).toBeOnTheScreen();
   expect(screen.getByText('Taken out')).toBeOnTheScreen();
@@ -29,11 +29,11 @@ test('takes stock down to zero and no further', async () => {
 });
 
 test('sets the stock with a recount', async () => {
-  const { user, pressButton } = await openPart();
+  await openPart();
 
-  await pressButton('Recount');
-  await user.paste(screen.getByLabelText('How many are there?'), '6,5');
-  await pressButton('Save count');
+  await pressButtons('Recount');
+  await fillFields({ 'How many are there?': '6,5' });
+  await pressButtons('Save count');
 
   expect(await screen.findByLabelText('6.5 on hand, minimum 4')).toBeOnTheScreen();
 });
@@ -59,21 +59,17 @@ test('names the job, the vehicle and the person of a use', async () => {
 });
 
 test('prefills a shopping item with the shortage', async () => {
-  const { pressButton } = await openPart();
+  await openPart();
 
-  await pressButton('More actions');
-  await pressButton('Add to shopping');
-  await pressButton('Save');
+  await pressButtons('More actions', 'Add to shopping', 'Save');
 
   expect(await screen.findByText('3 on the shopping list')).toBeOnTheScreen();
 });
 
 test('deletes the part after a confirmation', async () => {
-  const { pressButton } = await openPart();
+  await openPart();
 
-  await pressButton('More actions');
-  await pressButton('Delete part');
-  await pressButton('Delete');
+  await pressButtons('More actions', 'Delete part', 'Delete');
 
   expect(await screen.findByText('Empty shelves')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPart, buildShoppingItem, buildVehicle } from '../../../tests/support/builders.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
+import { openTab, pressButtons, pressControl } from '../../../tests/support/screenControls.js';
 
 const vehicle = buildVehicle({ nickname: 'Blue Streak' });
 const otherVehicle = buildVehicle({ nickname: 'The Fridge' });
@@ -35,12 +36,8 @@ async function renderPartsTab({ role = 'editor', ...records } = {}) {
     role,
     records: { vehicles: [vehicle, otherVehicle], parts: [rotor, oil, belt], ...records },
   });
-  await app.user.press(await screen.findByRole('tab', { name: 'Parts' }));
+  await openTab('Parts');
   return app;
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 test('shows each part against its minimum, and the cost to restock', async () => {
@@ -57,15 +54,17 @@ test('shows what is still short after an order', async () => {
     shoppingItems: [buildShoppingItem({ partId: rotor.id, qty: '2', status: 'ordered' })],
   });
 
-  expect(getButton(/Front rotor/)).toHaveTextContent(/1 still short2 ordered/);
+  expect(screen.getByRole('button', { name: /Front rotor/ })).toHaveTextContent(
+    /1 still short2 ordered/,
+  );
 });
 
 test('adds the exact shortage of each needed part to shopping, once', async () => {
   const app = await renderPartsTab({ parts: [oil, belt] });
 
-  await app.user.press(getButton('Add needed to shopping'));
+  await pressButtons('Add needed to shopping');
   await screen.findByText('1 item added to shopping');
-  await app.user.press(getButton('Add needed to shopping'));
+  await pressButtons('Add needed to shopping');
 
   expect(screen.getByText('Every needed part is already on the shopping list')).toBeOnTheScreen();
   await waitFor(async () =>
@@ -77,20 +76,19 @@ test('adds the exact shortage of each needed part to shopping, once', async () =
 
 test('names a search with no match and clears it', async () => {
   const { user } = await renderPartsTab();
-  await user.press(screen.getByRole('radio', { name: 'Needed 2' }));
+  await pressControl('radio', 'Needed 2');
   await user.type(screen.getByLabelText('Name, part number, location'), 'belt');
   expect(screen.getByText('Nothing found for “belt” · Needed.')).toBeOnTheScreen();
 
-  await user.press(getButton('Clear filters'));
+  await pressButtons('Clear filters');
 
   expect(screen.getByText('Fan belt')).toBeOnTheScreen();
 });
 
 test('lists a vehicle’s parts before the parts for any vehicle', async () => {
-  const { user } = await renderPartsTab();
+  await renderPartsTab();
 
-  await user.press(getButton('Vehicle'));
-  await user.press(getButton('Blue Streak'));
+  await pressButtons('Vehicle', 'Blue Streak');
 
   await screen.findByRole('heading', { name: 'For any vehicle' });
   const names = screen
@@ -100,10 +98,9 @@ test('lists a vehicle’s parts before the parts for any vehicle', async () => {
 });
 
 test('groups by location', async () => {
-  const { user } = await renderPartsTab();
+  await renderPartsTab();
 
-  await user.press(getButton('By category'));
-  await user.press(getButton('By location'));
+  await pressButtons('By category', 'By location');
 
   expect(await screen.findByRole('heading', { name: 'Shelf A' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'No location' })).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMember, buildPart, buildShoppingItem } from '../../../tests/support/builders.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
+import { fillFields, openTab, pressButtons } from '../../../tests/support/screenControls.js';
 
 const part = buildPart({ name: 'Oil filter', partNumber: 'B6Y1', qtyOnHand: '3', unitCost: '9' });
 
@@ -15,10 +16,9 @@ async function openShopping(shoppingItems, options) {
     records: { parts: [part], shoppingItems },
     ...options,
   });
-  await app.user.press(await screen.findByRole('tab', { name: 'Shopping' }));
+  await openTab('Shopping');
   return {
     ...app,
-    pressButton: async (name) => app.user.press(await screen.findByRole('button', { name })),
     expectServerRecords: (collection, expectedRecords) =>
       waitFor(async () =>
         expect(await app.listServerRecords(collection)).toMatchObject(expectedRecords),
@@ -38,62 +38,58 @@ test('adds a typed line and links it to the part of that name', async () => {
 });
 
 test('refuses an overlong line and keeps its text', async () => {
-  const { user, pressButton } = await openShopping([]);
+  await openShopping([]);
 
-  await user.paste(screen.getByLabelText('Add something to buy'), 'x'.repeat(201));
-  await pressButton('Add');
+  await fillFields({ 'Add something to buy': 'x'.repeat(201) });
+  await pressButtons('Add');
 
   expect(screen.getByText('Use at most 200 characters.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Add something to buy')).toHaveDisplayValue('x'.repeat(201));
 });
 
 test('advances an item and undoes it', async () => {
-  const { pressButton } = await openShopping([buildLinkedItem('needed')]);
-  await pressButton('Needed. Mark Oil filter ordered');
+  await openShopping([buildLinkedItem('needed')]);
+  await pressButtons('Needed. Mark Oil filter ordered');
   await screen.findByRole('heading', { name: 'Ordered · 1' });
 
-  await pressButton('Undo');
+  await pressButtons('Undo');
 
   expect(await screen.findByRole('heading', { name: 'Needed · 1' })).toBeOnTheScreen();
 });
 
 test('marks a needed item bought and offers to add it to stock', async () => {
-  const { pressButton, expectServerRecords } = await openShopping([buildLinkedItem('needed')]);
+  const { expectServerRecords } = await openShopping([buildLinkedItem('needed')]);
 
-  await pressButton(/^Oil filter × 4/);
-  await pressButton('Mark bought');
+  await pressButtons(/^Oil filter × 4/, 'Mark bought');
   await screen.findByText('Oil filter goes from 3 to 7 on hand.');
-  await pressButton('Add 4');
+  await pressButtons('Add 4');
 
   await expectServerRecords('parts', [{ qtyOnHand: '7' }]);
 });
 
 test('adds to stock from the menu after "Not now"', async () => {
-  const { pressButton, expectServerRecords } = await openShopping([buildLinkedItem('picked_up')]);
-  await pressButton('Picked up. Mark Oil filter bought');
-  await pressButton('Not now');
+  const { expectServerRecords } = await openShopping([buildLinkedItem('picked_up')]);
+  await pressButtons('Picked up. Mark Oil filter bought', 'Not now');
 
-  await pressButton(/^Oil filter × 4/);
-  await pressButton('Add to stock');
+  await pressButtons(/^Oil filter × 4/, 'Add to stock');
 
   await expectServerRecords('parts', [{ qtyOnHand: '7' }]);
 });
 
 test('makes no second offer for an item that is already in stock', async () => {
   const item = { ...buildLinkedItem('picked_up'), restockedAt: '2026-01-01T00:00:00.000Z' };
-  const { pressButton } = await openShopping([item]);
+  await openShopping([item]);
 
-  await pressButton('Picked up. Mark Oil filter bought');
+  await pressButtons('Picked up. Mark Oil filter bought');
 
   expect(await screen.findByText('Oil filter marked bought')).toBeOnTheScreen();
   expect(screen.queryByText('Add to stock?')).toBeNull();
 });
 
 test('moves an item back one status', async () => {
-  const { pressButton, expectServerRecords } = await openShopping([buildLinkedItem('picked_up')]);
+  const { expectServerRecords } = await openShopping([buildLinkedItem('picked_up')]);
 
-  await pressButton(/^Oil filter × 4/);
-  await pressButton('Move back');
+  await pressButtons(/^Oil filter × 4/, 'Move back');
 
   await expectServerRecords('shoppingItems', [{ status: 'ordered' }]);
 });
@@ -104,25 +100,27 @@ test('shows old bought items only on request', async () => {
     status: 'bought',
     editedAt: '2020-01-01T00:00:00.000Z',
   });
-  const { pressButton } = await openShopping([item]);
+  await openShopping([item]);
   expect(screen.queryByText(/Fuel jug/)).toBeNull();
 
-  await pressButton('Show 1 bought earlier');
+  await pressButtons('Show 1 bought earlier');
 
   expect(screen.getByText(/Fuel jug/)).toBeOnTheScreen();
 });
 
 test('saves an item with a linked part, an assignee and notes', async () => {
   const member = buildMember({ displayName: 'Marcus Okafor', role: 'editor' });
-  const { user, pressButton, expectServerRecords } = await openShopping([], { members: [member] });
+  const { expectServerRecords } = await openShopping([], { members: [member] });
 
-  await pressButton('Add item');
-  await pressButton('Linked part: None');
-  await pressButton(/Oil filter/);
-  await pressButton('Who gets it: Anyone');
-  await pressButton('Marcus Okafor');
-  await user.paste(await screen.findByLabelText('Notes'), 'Dealer only');
-  await pressButton('Save');
+  await pressButtons(
+    'Add item',
+    'Linked part: None',
+    /Oil filter/,
+    'Who gets it: Anyone',
+    'Marcus Okafor',
+  );
+  await fillFields({ Notes: 'Dealer only' });
+  await pressButtons('Save');
 
   await expectServerRecords('shoppingItems', [
     {
