@@ -57,7 +57,7 @@ export function VehicleActions({ vehicle }) {
       <RowGroup>
         <ActionRow
           label="Export history"
-          description="A PDF or Excel file, for a buyer or your records"
+          description="For a buyer, or your own records"
           icon={faArrowUpFromBracket}
           onPress={() => navigation.navigate('Export', { vehicleId: vehicle.id })}
         />
@@ -72,7 +72,7 @@ export function VehicleActions({ vehicle }) {
         {canEdit && !vehicle.archived && (
           <ActionRow
             label="Archive"
-            description="Sold or parked? Hide it and keep its history"
+            description="Hide it and keep its history"
             icon={faBoxArchive}
             onPress={() => setArchived(true)}
           />

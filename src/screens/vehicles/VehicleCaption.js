@@ -8,6 +8,8 @@ import {
 } from '../../domain/format.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 
+const MAX_SHORT_NAME_LENGTH = 22;
+
 export function MileageFigure({ vehicle }) {
   return (
     <Text variant="figure" color="onHeader" style={{ flexShrink: 0 }}>
@@ -21,16 +23,18 @@ export function MileageFigure({ vehicle }) {
 
 /** The name and description under a vehicle's image. `children` sit beside them where they fit. */
 export function VehicleCaption({ vehicle, nameVariant = 'title', children }) {
-  const isCompact = useIsCompact();
+  const name = getVehicleName(vehicle);
+  const isNameLong = name.length > MAX_SHORT_NAME_LENGTH;
+  const isStacked = useIsCompact() || isNameLong;
 
   return (
     <Row
-      shouldWrap={isCompact}
+      shouldWrap={isStacked}
       style={{ columnGap: 12, paddingHorizontal: 18, paddingTop: 10, paddingBottom: 14 }}
     >
-      <Column style={isCompact ? { width: '100%' } : { flex: 1 }}>
-        <Text variant={nameVariant} color="onHeader" numberOfLines={3}>
-          {getVehicleName(vehicle)}
+      <Column style={isStacked ? { width: '100%' } : { flex: 1 }}>
+        <Text variant={isNameLong ? 'title' : nameVariant} color="onHeader" numberOfLines={3}>
+          {name}
         </Text>
         <Text variant="secondary" color="onHeaderMuted" numberOfLines={3}>
           {joinDetails(getVehicleDescription(vehicle), vehicle.class)}

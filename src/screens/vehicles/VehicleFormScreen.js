@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { intersect } from 'valibot';
 
 import { ChipField } from '../../components/forms/ChipField.js';
 import { RecordFormScreen } from '../../components/forms/FormScreen.js';
@@ -17,7 +18,10 @@ import { useEditedRecord } from '../../hooks/useEditedRecord.js';
 import { useSubmit } from '../../hooks/useSubmit.js';
 import { useValidatedForm } from '../../hooks/useValidatedForm.js';
 import { PAINT_COLORS, PaintColorField } from './PaintColorField.js';
+import { listSpecRows, SpecsField } from './SpecsField.js';
 import { useMileageChange } from './useMileageChange.js';
+
+const formSchema = intersect([vehicleSchema, specsSchema]);
 
 const NEW_VEHICLE = { bodyStyle: 'coupe', paintColor: PAINT_COLORS.Blue, mileageUnit: 'mi' };
 
@@ -40,8 +44,8 @@ export function VehicleFormScreen({ navigation, route }) {
   const { createId } = useDevice();
   const submit = useSubmit();
   const form = useValidatedForm({
-    schema: vehicleSchema,
-    defaultValues: buildFormValues(original),
+    schema: formSchema,
+    defaultValues: { ...buildFormValues(original), specs: listSpecRows(original) },
   });
   const mileageChange = useMileageChange(form, original?.id ?? null);
 
@@ -109,6 +113,7 @@ export function VehicleFormScreen({ navigation, route }) {
         />
         <TextField name="notes" label="Notes" kind="notes" placeholder="Optional" />
       </Section>
+      <SpecsField title="Specs" />
     </RecordFormScreen>
   );
 }
