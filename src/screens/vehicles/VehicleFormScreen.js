@@ -12,7 +12,7 @@ import { VehicleScene } from '../../components/vehicles/VehicleScene.js';
 import { formatInteger } from '../../domain/format.js';
 import { BODY_STYLE_LABELS, listOptions, MILEAGE_UNIT_LABELS } from '../../domain/labels.js';
 import { buildUpdatePayload } from '../../domain/mutations/index.js';
-import { vehicleSchema } from '../../domain/validation/index.js';
+import { specsSchema, vehicleSchema } from '../../domain/validation/index.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useEditedRecord } from '../../hooks/useEditedRecord.js';
 import { useSubmit } from '../../hooks/useSubmit.js';
