@@ -28,7 +28,7 @@ const MESSAGES_BY_CODE = new Map(
     invite_expired: 'This invitation has expired. Ask an Admin for a new one.',
     invite_email_mismatch: 'This invitation is for a different e-mail address.',
 
-    not_found: 'It was deleted, or you no longer have access to it.',
+    not_found: 'The record this needs was deleted, or you no longer have access to it.',
     already_exists: 'It has already been added.',
     superseded: 'A teammate changed the same thing after you, so their change was kept.',
     successor_completed: "The next repeat is already done, so this task can't be reopened.",

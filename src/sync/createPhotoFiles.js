@@ -1,5 +1,6 @@
 import { getRecord, listRecords } from '../domain/replica/index.js';
 import { selectGarageData, selectIsOffline } from '../store/selectors.js';
+import { suppressError } from './concurrency.js';
 import { isUpload } from './lanes.js';
 import { getUserDirectory } from './storage/keys.js';
 
@@ -64,7 +65,7 @@ export function createPhotoFiles({ store, api, files, userId, signal }) {
         await writeDurably(() => files.copyFile(uri, path));
         await enqueue();
       } catch (error) {
-        await files.deletePath(path);
+        await suppressError(files.deletePath(path));
         throw error;
       } finally {
         reservedIds.delete(photoId);

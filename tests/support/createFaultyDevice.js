@@ -23,6 +23,7 @@ export function measureStorage({ items }) {
  * nothing that the process does reaches the disk or the network.
  */
 export function createFaultyDevice({ disk, faults, httpAdapter, fetchStream }) {
+  const createdIds = [];
   let isKilled = false;
 
   function assertAlive() {
@@ -65,8 +66,13 @@ export function createFaultyDevice({ disk, faults, httpAdapter, fetchStream }) {
 
   return {
     ...device,
+    createId() {
+      createdIds.push(device.createId());
+      return createdIds.at(-1);
+    },
     controls: {
       ...controls,
+      createdIds,
       isKilled: () => isKilled,
       kill() {
         isKilled = true;
