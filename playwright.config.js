@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromiumPath } from './e2e/support/chromium.js';
+import { getLaunchOptions } from './e2e/support/chromium.js';
 
 // Playwright empties its output directory at start, so concurrent runs each need their own.
 // Workers evaluate this file again and inherit the value.
@@ -18,7 +18,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
   },
 });

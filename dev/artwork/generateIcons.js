@@ -17,10 +17,11 @@ function scaleAboutCenter(content, factor) {
   return `<g transform="translate(${offset} ${offset}) scale(${factor})">${content}</g>`;
 }
 
-function clipToCircle(content) {
+function drawRoundel(content) {
   const radius = SIZE / 2;
   return `<clipPath id="circle"><circle cx="${radius}" cy="${radius}" r="${radius}"/></clipPath>
-    <g clip-path="url(#circle)">${content}</g>`;
+    <g clip-path="url(#circle)">${content}</g>
+    <circle cx="${radius}" cy="${radius}" r="${radius - 12}" fill="none" stroke="${AMBER}" stroke-width="26"/>`;
 }
 
 // Android masks an adaptive icon, and the splash image, to the central two thirds.
@@ -28,7 +29,7 @@ const IMAGES = {
   'icon.png': FILL + STRIPES + LETTER,
   'adaptive-icon-background.png': FILL + scaleAboutCenter(STRIPES, 0.8),
   'adaptive-icon-foreground.png': scaleAboutCenter(LETTER, 2 / 3),
-  'splash.png': scaleAboutCenter(clipToCircle(STRIPES + LETTER), 2 / 3),
+  'splash.png': scaleAboutCenter(drawRoundel(STRIPES + LETTER), 0.6),
 };
 
 for (const [fileName, content] of Object.entries(IMAGES)) {

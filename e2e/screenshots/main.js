@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 
 import { startServer } from '../../tests/support/startServer.js';
 import { createScenarioFactory, loadCatalog } from '../support/catalog.js';
-import { findChromiumPath } from '../support/chromium.js';
+import { getLaunchOptions } from '../support/chromium.js';
 import { SCREEN_SIZES } from '../support/launchPhone.js';
 import startPreview from '../support/startPreview.js';
 import { captureScreen } from './captureScreen.js';
@@ -54,7 +54,7 @@ async function captureJobs(jobs, environment) {
 
 const jobs = await selectJobs();
 const stopPreview = await startPreview();
-const browser = await chromium.launch({ executablePath: findChromiumPath() });
+const browser = await chromium.launch(getLaunchOptions());
 const server = await startServer();
 try {
   const captures = await captureJobs(jobs, {
