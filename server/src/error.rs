@@ -8,7 +8,7 @@ use axum::http::{StatusCode, header};
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
 use serde_json::json;
-use sqlx::error::DatabaseError;
+use sqlx::postgres::{PgDatabaseError, PgSeverity};
 use utoipa::ToSchema;
 
 pub type ApiResult<T> = Result<T, ApiError>;
@@ -188,10 +188,12 @@ impl From<sqlx::Error> for ApiError {
 }
 
 fn is_connection_failure(error: &sqlx::Error) -> bool {
-    /// Connection exception, insufficient resources, and operator intervention such as a shutdown.
-    const SQLSTATE_CLASSES: [&str; 3] = ["08", "53", "57"];
-
-    let sqlstate = error.as_database_error().and_then(DatabaseError::code).unwrap_or_default();
-    matches!(error, sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed)
-        || SQLSTATE_CLASSES.iter().any(|class| sqlstate.starts_with(class))
+    match error {
+        sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
+        // PostgreSQL refuses or ends a connection with the severity FATAL.
+        sqlx::Error::Database(cause) => {
+            cause.downcast_ref::<PgDatabaseError>().severity() == PgSeverity::Fatal
+        }
+        _ => false,
+    }
 }

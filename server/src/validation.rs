@@ -33,6 +33,8 @@ pub fn deserialize_input<'de, T: Input>(json: impl Deserializer<'de>) -> Result<
     serde_path_to_error::deserialize(json).map_err(|error| {
         let mut segments: Vec<String> = error.path().iter().map(format_segment).collect();
         let mut message = error.inner().to_string();
+        // The field path replaces the position that serde_json appends.
+        message.truncate(message.rfind(" at line ").unwrap_or(message.len()));
         // serde reports a missing field at its parent, and names it only in the message.
         if let Some(field) = extract_missing_field(&message) {
             segments.push(field.to_owned());

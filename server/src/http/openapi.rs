@@ -1,7 +1,7 @@
 //! The parts of the OpenAPI document that all routes share.
 
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
-use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
+use utoipa::openapi::{Content, OpenApi, Ref, RefOr, ResponseBuilder};
 use utoipa::{OpenApi as _, ToSchema};
 
 use crate::error::ErrorResponse;
@@ -34,6 +34,14 @@ pub fn complete_document(routes: OpenApi) -> OpenApi {
             [&mut path.get, &mut path.post, &mut path.put, &mut path.patch, &mut path.delete];
         for operation in operations.into_iter().flatten() {
             let responses = &mut operation.responses.responses;
+            for response in responses.values_mut() {
+                // OpenAPI 3.1 requires a description.
+                if let RefOr::T(response) = response
+                    && response.description.is_empty()
+                {
+                    response.description = "Success".to_owned();
+                }
+            }
             responses.insert("default".to_owned(), error_response.clone().into());
         }
     }

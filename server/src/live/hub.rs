@@ -142,3 +142,45 @@ impl<T: Clone> Channels<T> {
         }
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const GARAGE_ID: Uuid = Uuid::from_u128(1);
+    const USER_ID: Uuid = Uuid::from_u128(2);
+
+    #[test]
+    fn dropping_a_subscription_frees_its_slot() {
+        let hub = Arc::<EventHub>::default();
+        let mut subscriptions: Vec<_> =
+            std::iter::from_fn(|| hub.subscribe(GARAGE_ID, USER_ID)).collect();
+
+        subscriptions.pop();
+
+        assert!(hub.subscribe(GARAGE_ID, USER_ID).is_some());
+    }
+
+    #[test]
+    fn dropping_the_last_subscription_removes_its_channels() {
+        let hub = Arc::<EventHub>::default();
+
+        drop(hub.subscribe(GARAGE_ID, USER_ID));
+
+        let state = hub.lock_state();
+        assert!(state.revisions_by_garage.0.is_empty());
+        assert!(state.access_checks_by_user.0.is_empty());
+    }
+
+    #[test]
+    fn outbox_keeps_the_highest_revision_of_a_garage() {
+        let hub = EventHub::default();
+
+        for revision in [4, 6, 5] {
+            hub.publish_revision(GarageRevision { garage_id: GARAGE_ID, revision });
+        }
+
+        let revisions: Vec<i64> = hub.drain_outbox().iter().map(|queued| queued.revision).collect();
+        assert_eq!(revisions, [6]);
+    }
+}

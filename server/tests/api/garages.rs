@@ -1,6 +1,7 @@
 use serde_json::json;
+use sqlx::AssertSqlSafe;
 
-use crate::support::{JsonExt, TestApp, TestGarage};
+use crate::support::{JsonExt, TestApp, TestGarage, list_garage_tables};
 
 #[tokio::test]
 async fn new_user_has_no_garages() {
@@ -73,4 +74,22 @@ async fn creating_a_garage_with_an_existing_id_grants_no_membership() {
         .get_json(garage.path(""))
         .await
         .assert_fields(json!({ "name": "Pit Crew", "memberCount": 1 }));
+}
+
+#[tokio::test]
+async fn deleting_a_garage_leaves_no_row_in_any_table() {
+    let garage = TestGarage::start().await;
+    let ids = garage.add_all_records().await;
+    garage
+        .update_record(format!("/vehicles/{}", ids.vehicle), json!({ "coverPhotoId": ids.photo }))
+        .await;
+
+    garage.delete_record(garage.path("")).await;
+
+    let pool = &garage.app.state.pool;
+    for table in list_garage_tables(pool).await {
+        let query = AssertSqlSafe(format!("SELECT count(*) FROM {table}"));
+        let row_count: i64 = sqlx::query_scalar(query).fetch_one(pool).await.unwrap();
+        assert_eq!(row_count, 0, "table {table}");
+    }
 }

@@ -1,5 +1,5 @@
 use sqlx::postgres::PgConnectOptions;
-use sqlx::{AssertSqlSafe, Connection, PgConnection};
+use sqlx::{AssertSqlSafe, Connection, PgConnection, PgPool};
 use uuid::Uuid;
 
 /// An empty database on the PostgreSQL server of `DATABASE_URL`, dropped with this value.
@@ -16,6 +16,21 @@ impl TestDatabase {
 
     pub fn connect_options(&self) -> PgConnectOptions {
         read_server_options().database(&self.name)
+    }
+
+    /// Closes this database's connections and refuses new ones, as a stopped PostgreSQL does.
+    pub async fn refuse_connections(&self) {
+        execute_on_server(format!("ALTER DATABASE {} ALLOW_CONNECTIONS false", self.name)).await;
+        execute_on_server(format!(
+            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+             WHERE datname = '{}' AND backend_type = 'client backend'",
+            self.name
+        ))
+        .await;
+    }
+
+    pub async fn accept_connections(&self) {
+        execute_on_server(format!("ALTER DATABASE {} ALLOW_CONNECTIONS true", self.name)).await;
     }
 }
 
@@ -44,4 +59,16 @@ async fn execute_on_server(statement: String) {
         .expect("cannot connect to the PostgreSQL server at DATABASE_URL");
     sqlx::raw_sql(AssertSqlSafe(statement)).execute(&mut connection).await.unwrap();
     connection.close().await.unwrap();
+}
+
+/// `garages` and every table with a `garage_id`, read from the catalog so that none is missed.
+pub async fn list_garage_tables(pool: &PgPool) -> Vec<String> {
+    sqlx::query_scalar(
+        "SELECT table_name::text FROM information_schema.columns
+         WHERE table_schema = 'public' AND column_name = 'garage_id'
+         UNION SELECT 'garages' ORDER BY 1",
+    )
+    .fetch_all(pool)
+    .await
+    .unwrap()
 }
