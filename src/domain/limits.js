@@ -24,7 +24,6 @@ export const MAX_DECIMAL_PLACES = 4;
 export const MAX_IMPORT_ROWS = 2000;
 export const MAX_CSV_BYTES = 5 * MEGABYTE;
 
-export const MAX_PHOTO_BYTES = 12 * MEGABYTE;
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
 export const MAX_PHOTOS_PER_VEHICLE = 50;
 export const MAX_PHOTOS_PER_ENTRY = 10;

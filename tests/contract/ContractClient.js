@@ -93,7 +93,7 @@ class ContractClient {
   }
 
   /** Sends `mutation`, asserts that the whole garage is as predicted, and resolves to the body. */
-  async syncMutation(mutation, { expectedErrorCode } = {}) {
+  async verifyPrediction(mutation) {
     await this.pullChanges();
     const context = { userId: this.user.id, garageId: this.garageId };
     const predictedReplica = applyMutation(this.replica, mutation, context);
@@ -101,13 +101,15 @@ class ContractClient {
     const { data } = await this.sendMutation(mutation);
     await this.pullChanges();
 
-    const { type } = mutation;
-    expect({ type, error: data.error, ...selectPredictableState(this.replica) }).toEqual({
-      type,
-      error: expectedErrorCode && expect.objectContaining({ code: expectedErrorCode }),
-      ...selectPredictableState(predictedReplica),
-    });
+    expect(selectPredictableState(this.replica)).toEqual(selectPredictableState(predictedReplica));
     return data;
+  }
+
+  /** Like `verifyPrediction`, and asserts that the API succeeds or answers `expectedErrorCode`. */
+  async syncMutation(mutation, { expectedErrorCode } = {}) {
+    const body = await this.verifyPrediction(mutation);
+    expect(body.error?.code).toBe(expectedErrorCode);
+    return body;
   }
 
   submitMutation(type, payload, options) {

@@ -72,6 +72,17 @@ describeBackends((backend) => {
     expect(client.getLatest(task).serviceEntryId).toBeNull();
   });
 
+  test('a photo of an entry that was deleted meanwhile goes to the gallery', async () => {
+    await client.deleteRecord('serviceEntry', entry);
+
+    const photo = await client.createRecord('photo', {
+      vehicleId: vehicle.id,
+      serviceEntryId: entry.id,
+    });
+
+    expect(photo.serviceEntryId).toBeNull();
+  });
+
   test('imported history raises the mileage to its highest row', async () => {
     const rows = [152000, 90000].map((mileage) => ({
       id: randomUUID(),

@@ -12,7 +12,7 @@ import { VEHICLE_DEFAULTS } from '../../src/domain/mutations/vehicles.js';
 
 export const GARAGE_ID = '00000000-0000-4000-8000-00000000000a';
 export const USER_ID = '00000000-0000-4000-8000-00000000000b';
-export const CREATED_AT = '2025-01-01T00:00:00.000Z';
+const CREATED_AT = '2025-01-01T00:00:00.000Z';
 export const EDITED_AT = '2025-09-08T12:00:00.000Z';
 
 function buildRecord(fields) {

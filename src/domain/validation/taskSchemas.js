@@ -12,7 +12,7 @@ import {
 } from './fields.js';
 import { defineInteger, quantityField } from './numberFields.js';
 
-export const TASK_PRIORITIES = Object.keys(PRIORITY_LABELS);
+const TASK_PRIORITIES = Object.keys(PRIORITY_LABELS);
 
 const taskPartSchema = v.object({
   partId: defineRequiredText('Choose a part.'),
