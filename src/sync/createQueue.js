@@ -20,6 +20,8 @@ function getEditTimeMs(state, garageId) {
 /** Keeps the user's queue in the store and on disk in step. It sends nothing. */
 export function createQueue({ store, userId, createId, queueStorage, writeDurably }) {
   const runSerially = createSerialExecutor();
+  /** Entries whose new status is in the store, but did not fit on disk. */
+  const unstoredEntries = new Set();
   let lastSequence = 0;
 
   function createEntry(garageId, { type, payload, description }, editTimeMs) {
@@ -33,6 +35,13 @@ export function createQueue({ store, userId, createId, queueStorage, writeDurabl
     Object.values(store.getState().garageData)
       .flatMap((data) => data.entries)
       .find((entry) => entry.mutation.id === mutationId && entry.status === status);
+
+  async function writeOutcomes() {
+    for (const entry of unstoredEntries) {
+      await writeDurably(() => queueStorage.replaceEntry(entry.mutation.id, entry));
+      unstoredEntries.delete(entry);
+    }
+  }
 
   return {
     /** Resolves to the number of stored batches that were unreadable. */
@@ -64,11 +73,12 @@ export function createQueue({ store, userId, createId, queueStorage, writeDurabl
     resolveEntry: (pendingEntry, outcome) =>
       runSerially(async () => {
         const entry = { ...pendingEntry, ...outcome };
-        await suppressError(
-          writeDurably(() => queueStorage.replaceEntry(entry.mutation.id, entry)),
-        );
+        unstoredEntries.add(entry);
+        await suppressError(writeOutcomes());
         store.dispatch(entryResolved({ garageId: entry.garageId, entry }));
       }),
+
+    flushOutcomes: () => runSerially(() => suppressError(writeOutcomes())),
 
     /** Queues a rejected change as a new mutation, since the old id has a logged outcome. */
     requeueEntry: (mutationId) =>

@@ -110,10 +110,11 @@ export async function createSyncEngine({ store: rootStore, api, device, events, 
       scheduler.syncNow();
     },
 
-    /** Compaction serializes the whole replica, so it waits until nobody is looking. */
+    /** Compaction serializes the whole replica, so it runs only in the background. */
     pause() {
       scheduler.restartLiveUpdates();
-      if (!store.getState().connection.isForeground) scheduler.compactCaches();
+      if (store.getState().connection.isForeground) return;
+      queue.flushOutcomes().then(scheduler.compactCaches);
     },
 
     stop() {

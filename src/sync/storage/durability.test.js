@@ -169,6 +169,24 @@ describe('full storage', () => {
     expect(client.syncStatus.pendingCount).toBe(1);
   });
 
+  test('stores a rejection once there is room again, so the change is not sent anew', async () => {
+    const scenario = await createScenario();
+    const { api, client, addTask, setRole } = scenario;
+    api.setReachable(false);
+    await addTask('Bleed brakes');
+    await setRole('viewer');
+    client.faults.storageQuota = 0;
+    await flushTasks();
+    await reconnectClient(scenario);
+
+    client.faults.storageQuota = Infinity;
+    client.device.controls.setForeground(false);
+    await flushTasks();
+
+    await restartOffline(scenario);
+    expect(client.syncStatus).toMatchObject({ pendingCount: 0, rejectedCount: 1 });
+  });
+
   test('rebuilds the cache once there is room again', async () => {
     const scenario = await createScenario();
     const { client } = scenario;
