@@ -1,6 +1,6 @@
 import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { Footer } from '../../components/layout/Footer.js';
 import { GroupedList } from '../../components/layout/GroupedList.js';
@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/states/EmptyState.js';
 import { Button } from '../../components/ui/Button.js';
 import { Column } from '../../components/ui/Flex.js';
 import { Text } from '../../components/ui/Text.js';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -30,19 +31,22 @@ function renderRow({ entry }) {
 function SyncFooter() {
   const { engine } = useRuntime();
   const showToast = useToast();
-  const [isSyncing, setIsSyncing] = useState(false);
+  const { runAction, isBusy } = useExclusiveAction();
 
   async function syncChanges() {
-    setIsSyncing(true);
     if (!(await engine.pull())) {
       showToast({ message: "Can't reach the server. Your changes are safe.", tone: 'info' });
     }
-    setIsSyncing(false);
   }
 
   return (
     <Footer>
-      <Button label="Sync now" icon={faArrowsRotate} isBusy={isSyncing} onPress={syncChanges} />
+      <Button
+        label="Sync now"
+        icon={faArrowsRotate}
+        isBusy={isBusy}
+        onPress={() => runAction(syncChanges)}
+      />
     </Footer>
   );
 }

@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMember, buildVehicle, GARAGE_ID, USER_ID } from '../../../tests/support/builders.js';
 import { stallRequest } from '../../../tests/support/interceptors.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
+import { pressButtons } from '../../../tests/support/screenControls.js';
 import { createRuntime } from '../../sync/createRuntime.js';
 
 const vehicle = buildVehicle();
@@ -22,9 +23,6 @@ const addPhoto = ({ engine }, { controls }) =>
     vehicleId: vehicle.id,
     uri: controls.addFile('grid.jpg', 'bytes'),
   });
-
-const pressButton = async (app, name) =>
-  app.user.press(await screen.findByRole('button', { name }));
 
 function setRole({ memoryApi }, role) {
   const path = `/garages/${GARAGE_ID}/members/${USER_ID}`;
@@ -45,7 +43,7 @@ async function openWithPendingChange(saveChange) {
   await runtime.stop();
   const httpAdapter = jest.spyOn(app.device.network, 'httpAdapter');
   await app.restartApp();
-  await pressButton(app, 'Offline · 1 change pending');
+  await pressButtons('Offline · 1 change pending');
   await screen.findByText('Waiting to send · 1');
   return { ...app, httpAdapter };
 }
@@ -76,9 +74,9 @@ describe('a pending change', () => {
   });
 
   test('is said to be safe when "Sync now" fails', async () => {
-    const app = await openWithPendingChange(addTask);
+    await openWithPendingChange(addTask);
 
-    await pressButton(app, 'Sync now');
+    await pressButtons('Sync now');
 
     expect(await screen.findByText(/Your changes are safe/)).toBeOnTheScreen();
   });
@@ -86,8 +84,8 @@ describe('a pending change', () => {
   test('is never sent after it is discarded', async () => {
     const app = await openWithPendingChange(addTask);
 
-    await pressButton(app, 'Discard Add task: Bleed brakes');
-    await pressButton(app, 'Discard change');
+    await pressButtons('Discard Add task: Bleed brakes');
+    await pressButtons('Discard change');
     await screen.findByText('Nothing to send');
     await app.setAirplaneMode(false);
 
@@ -96,10 +94,10 @@ describe('a pending change', () => {
   });
 
   test('stays when the question to discard it is cancelled', async () => {
-    const app = await openWithPendingChange(addTask);
+    await openWithPendingChange(addTask);
 
-    await pressButton(app, 'Discard Add task: Bleed brakes');
-    await pressButton(app, 'Cancel');
+    await pressButtons('Discard Add task: Bleed brakes');
+    await pressButtons('Cancel');
 
     expect(screen.getByText('Waiting to send · 1')).toBeOnTheScreen();
   });
@@ -132,17 +130,17 @@ describe('a rejected change', () => {
     const app = await openWithRejectedChange(addTask);
     await setRole(app, 'editor');
 
-    await pressButton(app, 'Retry');
+    await pressButtons('Retry');
 
     expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
     expect(app.listServerRecords('tasks')).toMatchObject([{ notes: 'Rear left first' }]);
   });
 
   test('goes after Dismiss is confirmed', async () => {
-    const app = await openWithRejectedChange(addTask);
+    await openWithRejectedChange(addTask);
 
-    await pressButton(app, 'Dismiss');
-    await pressButton(app, 'Dismiss change');
+    await pressButtons('Dismiss');
+    await pressButtons('Dismiss change');
 
     expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
   });
@@ -151,7 +149,7 @@ describe('a rejected change', () => {
     const app = await openWithRejectedChange(addTask);
     jest.spyOn(app.device.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
 
-    await pressButton(app, 'Retry');
+    await pressButtons('Retry');
 
     expect(await screen.findByText(/Couldn't save on this phone/)).toBeOnTheScreen();
     expect(screen.getByText('Not saved · 1')).toBeOnTheScreen();
@@ -160,7 +158,7 @@ describe('a rejected change', () => {
   test('keeps its photo, which can go to the share sheet', async () => {
     const app = await openWithRejectedChange(addPhoto);
 
-    await pressButton(app, 'Save a copy');
+    await pressButtons('Save a copy');
 
     const { sharedFiles } = app.device.controls;
     await waitFor(() => expect(sharedFiles).toMatchObject([{ mimeType: 'image/jpeg' }]));
@@ -176,7 +174,7 @@ describe('a rejected change', () => {
     );
     await app.setAirplaneMode(false);
 
-    await pressButton(app, '1 change not saved');
+    await pressButtons('1 change not saved');
 
     expect(await screen.findByText('Rear left first')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
