@@ -119,7 +119,7 @@ test('an export from Service History has the matching entries, until the filter 
 
 test('an empty garage gives files marked "No records"', async ({ page, phone }) => {
   await openExportFromAccount(page);
-  await expect(page.getByText('Nothing to list yet.')).toBeVisible();
+  await expect(page.getByText('The file will be marked “No records”.')).toBeVisible();
 
   const pdfFile = await exportFile(phone, 'PDF');
   await page.getByRole('button', { name: 'New export' }).click();

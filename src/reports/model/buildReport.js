@@ -1,19 +1,17 @@
 import { FORMER_MEMBER_NAME } from '../../domain/labels.js';
+import { getRecord } from '../../domain/replica/index.js';
 import { describeServiceFilter } from './describeServiceFilter.js';
 import { buildChecklists, buildInventory, buildShopping, buildTasks } from './garageSections.js';
 import { buildVehicleChapter } from './vehicleChapter.js';
 
-const indexById = (records) => new Map(records.map((record) => [record.id, record]));
-
-function createContext(records, { sections, hasCosts, hasNotes }) {
-  const membersById = indexById(records.members);
+function createContext(replica, { sections, hasCosts, hasNotes }) {
   return {
     hasCosts,
     hasNotes,
-    partsById: indexById(records.parts),
-    vehiclesById: indexById(records.vehicles),
+    getPart: (partId) => getRecord(replica, 'parts', partId),
+    getVehicle: (vehicleId) => getRecord(replica, 'vehicles', vehicleId),
     getMemberName: (userId) =>
-      userId && (membersById.get(userId)?.displayName ?? FORMER_MEMBER_NAME),
+      userId && (getRecord(replica, 'members', userId)?.displayName ?? FORMER_MEMBER_NAME),
     buildSection: (section, buildRows) => (sections.includes(section) ? buildRows() : null),
   };
 }
@@ -25,7 +23,7 @@ function createContext(records, { sections, hasCosts, hasNotes }) {
  */
 export function buildReport(scope, options) {
   const { garage } = scope;
-  const context = createContext(scope.records, options);
+  const context = createContext(scope.replica, options);
   const vehicles = scope.vehicles.map((vehicleScope) => buildVehicleChapter(vehicleScope, context));
   const buildSection = (section, buildRows) =>
     context.buildSection(section, () => buildRows(scope[section], context));

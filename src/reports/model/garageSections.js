@@ -33,10 +33,10 @@ function compareTasks(left, right) {
   );
 }
 
-export function buildTasks(tasks, { hasNotes, vehiclesById, getMemberName }) {
+export function buildTasks(tasks, { hasNotes, getVehicle, getMemberName }) {
   return tasks
     .map((task) => {
-      const vehicle = vehiclesById.get(task.vehicleId);
+      const vehicle = getVehicle(task.vehicleId);
       return {
         title: task.title,
         vehicleName: vehicle ? getVehicleName(vehicle) : null,
@@ -54,11 +54,11 @@ export function buildTasks(tasks, { hasNotes, vehiclesById, getMemberName }) {
     .sort(compareTasks);
 }
 
-export function buildShopping(items, { hasNotes, partsById, getMemberName }) {
+export function buildShopping(items, { hasNotes, getPart, getMemberName }) {
   return items
     .map((item) => ({
       name: item.name,
-      partNumber: partsById.get(item.partId)?.partNumber ?? null,
+      partNumber: getPart(item.partId)?.partNumber ?? null,
       quantity: item.qty,
       status: item.status,
       assigneeName: getMemberName(item.assigneeId),
@@ -71,12 +71,12 @@ export function buildShopping(items, { hasNotes, partsById, getMemberName }) {
     );
 }
 
-export function buildChecklists(runs, { vehiclesById, getMemberName }) {
+export function buildChecklists(runs, { getVehicle, getMemberName }) {
   return [...runs]
     .sort((left, right) => compareStrings(right.startedAt, left.startedAt))
     .map((run) => ({
       name: run.name,
-      vehicleName: getVehicleName(vehiclesById.get(run.vehicleId)),
+      vehicleName: getVehicleName(getVehicle(run.vehicleId)),
       startedDate: toLocalDate(run.startedAt),
       completedDate: toLocalDate(run.completedAt),
       steps: run.items.map((item) => ({

@@ -1,67 +1,56 @@
 import { getVehicleName } from '../../domain/format.js';
-import { listRecords } from '../../domain/replica/index.js';
+import { getRecord, listRecords, listRecordsBy } from '../../domain/replica/index.js';
 import { filterServiceEntries } from '../../domain/service/filterServiceEntries.js';
-import { groupPartsByEntry } from '../../domain/service/history.js';
 import { listInstalledParts } from '../../domain/service/installedParts.js';
 
-const REPORT_COLLECTIONS = [
-  'members',
-  'vehicles',
-  'photos',
-  'parts',
-  'serviceEntries',
-  'serviceParts',
-  'tasks',
-  'shoppingItems',
-  'checklistRuns',
-];
-
-function selectPhotos(vehicle, photos, entries) {
+function selectPhotos(photos, entries) {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   return photos
-    .filter((photo) => photo.vehicleId === vehicle.id)
     .filter((photo) => photo.serviceEntryId === null || entriesById.has(photo.serviceEntryId))
     .map((photo) => ({ photo, entry: entriesById.get(photo.serviceEntryId) ?? null }));
 }
 
-function selectVehicleScope(vehicle, records, serviceFilter) {
-  const allEntries = records.serviceEntries.filter((entry) => entry.vehicleId === vehicle.id);
-  const partsByEntryId = groupPartsByEntry(allEntries, records.serviceParts);
+function selectVehicleScope(replica, vehicle, serviceFilter) {
+  const entries = listRecordsBy(replica, 'serviceEntries', 'vehicleId', vehicle.id);
+  const partsByEntryId = new Map(
+    entries.map(({ id }) => [id, listRecordsBy(replica, 'serviceParts', 'serviceEntryId', id)]),
+  );
   const serviceParts = [...partsByEntryId.values()].flat();
-  const entries = filterServiceEntries(allEntries, serviceParts, serviceFilter);
+  const partIds = new Set(serviceParts.map((servicePart) => servicePart.partId));
+  const parts = [...partIds].flatMap((partId) => getRecord(replica, 'parts', partId) ?? []);
+  const matchingEntries = filterServiceEntries(entries, serviceParts, serviceFilter);
   return {
     vehicle,
     partsByEntryId,
     specs: vehicle.specOrder.map((name) => ({ name, value: vehicle.specs[name] })),
-    service: entries,
+    service: matchingEntries,
     // What is on the car depends on the whole history, so the filter does not apply.
-    installed: listInstalledParts({
-      vehicle,
-      entries: allEntries,
-      serviceParts,
-      parts: records.parts,
-    }).filter((item) => item.isInstalled),
-    photos: selectPhotos(vehicle, records.photos, entries),
+    installed: listInstalledParts({ vehicle, entries, serviceParts, parts }).filter(
+      (item) => item.isInstalled,
+    ),
+    photos: selectPhotos(
+      listRecordsBy(replica, 'photos', 'vehicleId', vehicle.id),
+      matchingEntries,
+    ),
   };
 }
 
-function selectGarageSections(records, vehicleId) {
-  if (vehicleId === null) {
-    return {
-      inventory: records.parts,
-      tasks: records.tasks,
-      shopping: records.shoppingItems,
-      checklists: records.checklistRuns,
-    };
-  }
-  const isOfVehicle = (record) => record.vehicleId === vehicleId;
-  const inventory = records.parts.filter(isOfVehicle);
-  const partIds = new Set(inventory.map((part) => part.id));
+function selectGarageSections(replica) {
+  return {
+    inventory: listRecords(replica, 'parts'),
+    tasks: listRecords(replica, 'tasks'),
+    shopping: listRecords(replica, 'shoppingItems'),
+    checklists: listRecords(replica, 'checklistRuns'),
+  };
+}
+
+function selectLinkedSections(replica, vehicleId) {
+  const inventory = listRecordsBy(replica, 'parts', 'vehicleId', vehicleId);
   return {
     inventory,
-    tasks: records.tasks.filter(isOfVehicle),
-    shopping: records.shoppingItems.filter((item) => partIds.has(item.partId)),
-    checklists: records.checklistRuns.filter(isOfVehicle),
+    tasks: listRecordsBy(replica, 'tasks', 'vehicleId', vehicleId),
+    shopping: inventory.flatMap(({ id }) => listRecordsBy(replica, 'shoppingItems', 'partId', id)),
+    checklists: listRecordsBy(replica, 'checklistRuns', 'vehicleId', vehicleId),
   };
 }
 
@@ -77,18 +66,16 @@ function compareVehicles(left, right) {
  * garage, archived vehicles included.
  */
 export function selectScope(replica, { garage, vehicleId, serviceFilter }) {
-  const records = Object.fromEntries(
-    REPORT_COLLECTIONS.map((collection) => [collection, listRecords(replica, collection)]),
-  );
+  const isWholeGarage = vehicleId === null;
   return {
     garage,
-    records,
+    replica,
     serviceFilter,
-    isWholeGarage: vehicleId === null,
-    vehicles: records.vehicles
-      .filter((vehicle) => vehicleId === null || vehicle.id === vehicleId)
+    isWholeGarage,
+    vehicles: listRecords(replica, 'vehicles')
+      .filter((vehicle) => isWholeGarage || vehicle.id === vehicleId)
       .sort(compareVehicles)
-      .map((vehicle) => selectVehicleScope(vehicle, records, serviceFilter)),
-    ...selectGarageSections(records, vehicleId),
+      .map((vehicle) => selectVehicleScope(replica, vehicle, serviceFilter)),
+    ...(isWholeGarage ? selectGarageSections(replica) : selectLinkedSections(replica, vehicleId)),
   };
 }

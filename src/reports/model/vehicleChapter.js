@@ -15,8 +15,8 @@ export function listReportPhotos(photos, hasCosts) {
   ];
 }
 
-function buildServicePart(servicePart, { hasCosts, hasNotes, partsById }) {
-  const part = partsById.get(servicePart.partId);
+function buildServicePart(servicePart, { hasCosts, hasNotes, getPart }) {
+  const part = getPart(servicePart.partId);
   const hasCost = hasCosts && servicePart.cost !== null;
   return {
     name: servicePart.name,

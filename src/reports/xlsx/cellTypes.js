@@ -5,6 +5,8 @@ const ESCAPE_SEQUENCE_START = /_(?=x[0-9a-f]{4}_)/gi;
 // XML forbids these, and exceljs removes only control characters.
 const XML_NONCHARACTERS = /[\uFFFE\uFFFF]/g;
 
+const NUMBER_ALIGNMENT = { horizontal: 'right', indent: 2 };
+
 export function toArgb(hexColor) {
   return { argb: `FF${hexColor.slice(1)}` };
 }
@@ -30,10 +32,10 @@ export function createCellTypes(currency) {
     // The text format keeps a code such as 0603 from becoming a number when its cell is edited.
     code: defineType(escapeText, '@', { wrapText: true }),
     date: defineType(toUtcMidnight, 'yyyy-mm-dd', { horizontal: 'left' }),
-    number: defineType(Number, 'General'),
-    mileage: defineType(Number, '#,##0'),
-    money: defineType(Number, `"${currencySign}"#,##0.00##`),
+    number: defineType(Number, 'General', NUMBER_ALIGNMENT),
+    mileage: defineType(Number, '#,##0', NUMBER_ALIGNMENT),
+    money: defineType(Number, `"${currencySign}"#,##0.00##`, NUMBER_ALIGNMENT),
     // "Save as CSV" writes cells as they are displayed, so this format loses no digit and adds no sign.
-    plainMoney: defineType(Number, '0.00##'),
+    plainMoney: defineType(Number, '0.00##', NUMBER_ALIGNMENT),
   };
 }

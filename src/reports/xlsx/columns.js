@@ -1,5 +1,5 @@
-const DEFAULT_WIDTHS = { text: 18, code: 20, date: 13, number: 9, mileage: 12 };
-const MONEY_WIDTH = 14;
+const DEFAULT_WIDTHS = { text: 18, code: 20, date: 13, number: 11, mileage: 14 };
+const MONEY_WIDTH = 18;
 // Room for the filter button, in characters.
 const HEADER_PADDING = 5;
 

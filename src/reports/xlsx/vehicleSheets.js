@@ -30,7 +30,7 @@ export const VEHICLE_SHEETS = [
       defineColumn('Trim', 'trim'),
       defineColumn('Mileage', 'mileage', 'mileage'),
       UNIT_COLUMN,
-      defineColumn('VIN', 'vin', 'code', 23),
+      defineColumn('VIN', 'vin', 'code', 26),
       defineColumn('Chassis number', 'chassisNumber', 'code'),
       defineColumn('Class', 'class'),
       defineColumn('Race number', 'raceNumber', 'code', 8),

@@ -13,10 +13,9 @@ const HEADER_STYLE = {
   font: { name: 'Calibri', size: 11, bold: true, color: toArgb(LIGHT_COLORS.onHeader) },
   fill: { type: 'pattern', pattern: 'solid', fgColor: toArgb(LIGHT_COLORS.header) },
   border: { bottom: { style: 'medium', color: toArgb(LIGHT_COLORS.accent) } },
-  alignment: { vertical: 'middle' },
 };
 
-function addWorksheet(workbook, { name, columns, rows }) {
+function addWorksheet(workbook, { name, columns, rows }, cellTypes) {
   const worksheet = workbook.addWorksheet(name, {
     views: [{ state: 'frozen', ySplit: 1 }],
     pageSetup: { orientation: 'landscape', fitToPage: true, fitToHeight: 0, printTitlesRow: '1:1' },
@@ -26,8 +25,9 @@ function addWorksheet(workbook, { name, columns, rows }) {
 
   const headerRow = worksheet.getRow(1);
   headerRow.height = HEADER_ROW_HEIGHT;
-  headerRow.eachCell((cell) => {
-    cell.style = HEADER_STYLE;
+  columns.forEach(({ type }, index) => {
+    const alignment = { ...cellTypes[type].style.alignment, vertical: 'middle' };
+    headerRow.getCell(index + 1).style = { ...HEADER_STYLE, alignment };
   });
   if (rows.length === 0) worksheet.addRow([NO_RECORDS_TEXT]);
   return worksheet;
@@ -55,7 +55,7 @@ export async function writeXlsx(report, { tracker }) {
   const rowCount = sheets.reduce((count, sheet) => count + sheet.rows.length, 0);
   await tracker.startStage({ endFraction: 0.6, stepCount: rowCount });
   for (const sheet of sheets) {
-    const worksheet = addWorksheet(workbook, sheet);
+    const worksheet = addWorksheet(workbook, sheet, cellTypes);
     for (const record of sheet.rows) {
       addRow(worksheet, sheet.columns, record, cellTypes);
       await tracker.completeStep();

@@ -10,7 +10,7 @@ import { FORMAT_CHOICES } from './formatChoices.js';
 
 function getHint(sections, recordCount) {
   if (sections.length === 0) return 'Choose at least one section.';
-  return recordCount === 0 ? 'Nothing to list yet. The file will say “No records”.' : null;
+  return recordCount === 0 ? 'The file will be marked “No records”.' : null;
 }
 
 export function ExportFooter({ options, counts, errorMessage, onExport }) {

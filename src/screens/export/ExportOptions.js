@@ -34,7 +34,7 @@ function FormatTiles({ format, onChange }) {
             role="radio"
             title={label}
             subtitle={description}
-            leading={<IconTile icon={icon} tone={tone} />}
+            leading={<IconTile icon={icon} tone={tone} size={32} />}
             isChecked={value === format}
             onPress={() => onChange(value)}
           />

@@ -6,7 +6,6 @@ import { Header } from '../../components/layout/Header.js';
 import { RemovedScreen } from '../../components/states/RemovedScreen.js';
 import { Button } from '../../components/ui/Button.js';
 import { EqualColumns } from '../../components/ui/EqualColumns.js';
-import { useToast } from '../../hooks/useToast.js';
 import { countRecords } from '../../reports/model/countRecords.js';
 import { describeServiceFilter } from '../../reports/model/describeServiceFilter.js';
 import { ExportFooter } from './ExportFooter.js';
@@ -18,21 +17,6 @@ import { useExportScope } from './useExportScope.js';
 
 function ExportFrame(screenProps) {
   return <GarageScreen header={<Header leading="back" title="Export" />} {...screenProps} />;
-}
-
-function ProgressFooter({ onCancel }) {
-  const showToast = useToast();
-
-  function cancelExport() {
-    onCancel();
-    showToast({ message: 'Export canceled. Nothing was shared.', tone: 'info' });
-  }
-
-  return (
-    <Footer>
-      <Button label="Cancel" variant="secondary" onPress={cancelExport} />
-    </Footer>
-  );
 }
 
 function ResultFooter({ onReset, onShare }) {
@@ -53,8 +37,8 @@ export function ExportScreen({ route: { params = {} } }) {
 
   if (job.status === 'running') {
     return (
-      <ExportFrame footer={<ProgressFooter onCancel={resetJob} />}>
-        <ExportProgress format={options.format} fraction={job.fraction} />
+      <ExportFrame>
+        <ExportProgress format={options.format} fraction={job.fraction} onCancel={resetJob} />
       </ExportFrame>
     );
   }

@@ -39,7 +39,7 @@ async function startPausedExport(app) {
 }
 
 test('counts the records of each section and of those chosen', async () => {
-  const app = await openExport();
+  await openExport();
   expect(screen.getByText('2')).toBeOnTheScreen();
 
   await pressControl('checkbox', 'Service history, 1 entry');
@@ -65,7 +65,7 @@ test("shares one vehicle as XLSX, without the team's lists", async () => {
 });
 
 test('offers archived vehicles', async () => {
-  const app = await openExport({
+  await openExport({
     records: { vehicles: [buildVehicle({ nickname: 'Old Red', archived: true })] },
   });
 
@@ -75,7 +75,7 @@ test('offers archived vehicles', async () => {
 });
 
 test('offers photos only for a PDF', async () => {
-  const app = await openExport();
+  await openExport();
   expect(screen.getByRole('checkbox', { name: /^Photos/ })).toBeChecked();
 
   await pressControl('radio', /XLSX/);

@@ -3,11 +3,13 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { RowGroup } from '../../components/cards/Card.js';
 import { ListRow } from '../../components/cards/ListRow.js';
 import { EmptyState } from '../../components/states/EmptyState.js';
+import { Button } from '../../components/ui/Button.js';
 import { IconTile } from '../../components/ui/IconTile.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { Text } from '../../components/ui/Text.js';
-import { formatCount } from '../../domain/format.js';
+import { formatCount, joinDetails } from '../../domain/format.js';
+import { useToast } from '../../hooks/useToast.js';
 import { FORMAT_CHOICES } from './formatChoices.js';
 
 const KILOBYTE = 1000;
@@ -19,8 +21,16 @@ function formatFileSize(byteCount) {
     : `${(byteCount / MEGABYTE).toFixed(1)} MB`;
 }
 
-export function ExportProgress({ format, fraction }) {
+// Cancel is not in the footer, where the second half of a double tap on Export would press it.
+export function ExportProgress({ format, fraction, onCancel }) {
+  const showToast = useToast();
   const { label, icon } = FORMAT_CHOICES[format];
+
+  function cancelExport() {
+    onCancel();
+    showToast({ message: 'Export canceled. Nothing was shared.', tone: 'info' });
+  }
+
   return (
     <EmptyState
       icon={icon}
@@ -32,13 +42,14 @@ export function ExportProgress({ format, fraction }) {
       <Text variant="figure" align="center">
         {Math.round(fraction * 100)}%
       </Text>
+      <Button label="Cancel" variant="secondary" onPress={cancelExport} />
     </EmptyState>
   );
 }
 
 // The share sheet does not report whether the user sent the file, so the text claims neither.
 export function ExportResult({ format, file, errorMessage }) {
-  const { icon, tone } = FORMAT_CHOICES[format];
+  const { label, icon, tone } = FORMAT_CHOICES[format];
   const missingPhotos = formatCount(file.missingPhotoCount, 'photo is', 'photos are');
   return (
     <EmptyState
@@ -49,8 +60,8 @@ export function ExportResult({ format, file, errorMessage }) {
     >
       <RowGroup>
         <ListRow
-          title={file.name}
-          subtitle={formatFileSize(file.byteCount)}
+          title={joinDetails(label, formatFileSize(file.byteCount))}
+          subtitle={file.name}
           leading={<IconTile icon={icon} tone={tone} />}
         />
       </RowGroup>
