@@ -1,6 +1,6 @@
 // Each function returns a message for every violation that it finds.
 
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { areValuesEqual } from '../../src/domain/mutations/updatePayload.js';
 import { COLLECTIONS } from '../../src/domain/replica/index.js';

@@ -46,7 +46,6 @@ function printTotals(ledgers, seedCount) {
 
 const [seedCount, firstSeed] = parseOptions();
 const server = await startSimulationServer();
-process.once('SIGINT', () => server.stop().then(() => process.exit(130)));
 const passedLedgers = [];
 try {
   for (let seed = firstSeed; seed < firstSeed + seedCount; seed += 1) {

@@ -87,9 +87,10 @@ export function createCacheStorage(valueStore) {
 
   /** A cache that has missed a pull would lack settled changes, so it is given up. */
   const writePullOrEvict = (garageId, changes, settledIds) =>
-    writePull(garageId, changes, settledIds).catch(() =>
-      removeKeys(getGarageCachePrefix(garageId)),
-    );
+    writePull(garageId, changes, settledIds).catch((error) => {
+      if (valueStore.isClosed()) throw error;
+      return removeKeys(getGarageCachePrefix(garageId));
+    });
 
   return {
     /** Resolves to `{ replica, cursor, settledIds }`, or null when there is no usable cache. */

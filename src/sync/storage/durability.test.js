@@ -123,6 +123,21 @@ test('a long journal is folded into the snapshot when the app goes to the backgr
   expect(scenario.listVisibleTasks()).toHaveLength(51);
 });
 
+test('stopping the runtime before a pull is stored keeps the earlier cache', async () => {
+  const scenario = await createScenario();
+  const { runtime } = scenario.client;
+  const unsubscribe = runtime.store.subscribe(() => {
+    if (scenario.listVisibleTasks().length === 0) return;
+    unsubscribe();
+    runtime.stop();
+  });
+
+  await growJournal(scenario, 1);
+
+  await restartOffline(scenario);
+  expect(scenario.getVisibleStock()).toBe('3');
+});
+
 test('one edit writes the same few kilobytes with 10 parts as with 5,000', async () => {
   async function measureEdit(partCount) {
     const { client, logOilChange } = await createScenario({ parts: buildParts(partCount) });

@@ -87,6 +87,8 @@ export async function openValueStore({ storage, prefix, createId, signal }) {
   await indexKeys();
 
   return {
+    isClosed: () => signal.aborted,
+
     listKeys: (keyPrefix) => [...chunkKeysByKey.keys()].filter((key) => key.startsWith(keyPrefix)),
 
     /** Resolves to null when the value is missing or corrupt. */
