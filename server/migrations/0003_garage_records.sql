@@ -1,5 +1,7 @@
 -- Foreign keys ignore row-level security, so each link includes garage_id and cannot leave its garage.
 -- Decimals are `numeric` without a scale, which returns 9.5 as written rather than as 9.5000.
+-- The always-true `WHERE revision IS NOT NULL` reserves an index for queries that filter on
+-- revision. Otherwise a foreign key check may choose it, and read the whole garage for each row.
 
 CREATE TYPE mileage_unit AS ENUM ('mi', 'km', 'h');
 CREATE TYPE body_style AS ENUM ('coupe', 'hatchback', 'roadster', 'sedan', 'truck');
@@ -34,9 +36,9 @@ CREATE TABLE vehicles (
     edited_at timestamptz(3) NOT NULL,
     edited_by uuid NOT NULL,
     revision bigint NOT NULL,
-    UNIQUE (id, garage_id)
+    UNIQUE (garage_id, id)
 );
-CREATE INDEX ON vehicles (garage_id, revision);
+CREATE INDEX ON vehicles (garage_id, revision) WHERE revision IS NOT NULL;
 CREATE INDEX ON vehicles (cover_photo_id) WHERE cover_photo_id IS NOT NULL;
 
 CREATE TABLE parts (
@@ -62,11 +64,11 @@ CREATE TABLE parts (
     edited_at timestamptz(3) NOT NULL,
     edited_by uuid NOT NULL,
     revision bigint NOT NULL,
-    UNIQUE (id, garage_id),
+    UNIQUE (garage_id, id),
     FOREIGN KEY (vehicle_id, garage_id) REFERENCES vehicles (id, garage_id)
         ON DELETE SET NULL (vehicle_id)
 );
-CREATE INDEX ON parts (garage_id, revision);
+CREATE INDEX ON parts (garage_id, revision) WHERE revision IS NOT NULL;
 CREATE INDEX ON parts (vehicle_id) WHERE vehicle_id IS NOT NULL;
 
 CREATE TYPE movement_reason AS ENUM ('recount', 'adjustment', 'service', 'purchase', 'import');
@@ -86,7 +88,7 @@ CREATE TABLE stock_movements (
     CHECK (num_nonnulls(delta, count) = 1),
     FOREIGN KEY (part_id, garage_id) REFERENCES parts (id, garage_id) ON DELETE CASCADE
 );
-CREATE INDEX ON stock_movements (garage_id, revision);
+CREATE INDEX ON stock_movements (garage_id, revision) WHERE revision IS NOT NULL;
 CREATE INDEX ON stock_movements (part_id, occurred_at);
 
 CREATE TYPE service_type AS ENUM ('oil', 'brakes', 'tech_prep', 'suspension', 'engine', 'other');
@@ -108,10 +110,10 @@ CREATE TABLE service_entries (
     edited_at timestamptz(3) NOT NULL,
     edited_by uuid NOT NULL,
     revision bigint NOT NULL,
-    UNIQUE (id, garage_id),
+    UNIQUE (garage_id, id),
     FOREIGN KEY (vehicle_id, garage_id) REFERENCES vehicles (id, garage_id) ON DELETE CASCADE
 );
-CREATE INDEX ON service_entries (garage_id, revision);
+CREATE INDEX ON service_entries (garage_id, revision) WHERE revision IS NOT NULL;
 CREATE INDEX ON service_entries (vehicle_id, mileage);
 
 CREATE TABLE service_parts (
@@ -143,7 +145,7 @@ CREATE TABLE service_parts (
         ON DELETE CASCADE,
     FOREIGN KEY (part_id, garage_id) REFERENCES parts (id, garage_id) ON DELETE SET NULL (part_id)
 );
-CREATE INDEX ON service_parts (garage_id, revision);
+CREATE INDEX ON service_parts (garage_id, revision) WHERE revision IS NOT NULL;
 CREATE INDEX ON service_parts (service_entry_id);
 CREATE INDEX ON service_parts (part_id) WHERE part_id IS NOT NULL;
 
@@ -166,12 +168,12 @@ CREATE TABLE photos (
     edited_at timestamptz(3) NOT NULL,
     edited_by uuid NOT NULL,
     revision bigint NOT NULL,
-    UNIQUE (id, garage_id),
+    UNIQUE (garage_id, id),
     FOREIGN KEY (vehicle_id, garage_id) REFERENCES vehicles (id, garage_id) ON DELETE CASCADE,
     FOREIGN KEY (service_entry_id, garage_id) REFERENCES service_entries (id, garage_id)
         ON DELETE CASCADE
 );
-CREATE INDEX ON photos (garage_id, revision);
+CREATE INDEX ON photos (garage_id, revision) WHERE revision IS NOT NULL;
 CREATE INDEX ON photos (vehicle_id);
 CREATE INDEX ON photos (service_entry_id) WHERE service_entry_id IS NOT NULL;
 
@@ -251,9 +253,9 @@ CREATE TABLE checklist_templates (
     edited_at timestamptz(3) NOT NULL,
     edited_by uuid NOT NULL,
     revision bigint NOT NULL,
-    UNIQUE (id, garage_id)
+    UNIQUE (garage_id, id)
 );
-CREATE INDEX ON checklist_templates (garage_id, revision);
+CREATE INDEX ON checklist_templates (garage_id, revision) WHERE revision IS NOT NULL;
 
 CREATE TABLE checklist_runs (
     id uuid PRIMARY KEY,
@@ -274,6 +276,6 @@ CREATE TABLE checklist_runs (
         ON DELETE SET NULL (template_id),
     FOREIGN KEY (vehicle_id, garage_id) REFERENCES vehicles (id, garage_id) ON DELETE CASCADE
 );
-CREATE INDEX ON checklist_runs (garage_id, revision);
+CREATE INDEX ON checklist_runs (garage_id, revision) WHERE revision IS NOT NULL;
 CREATE INDEX ON checklist_runs (vehicle_id);
 CREATE INDEX ON checklist_runs (template_id) WHERE template_id IS NOT NULL;

@@ -62,6 +62,31 @@ CALL replicate_table('tasks', 'tasks');
 CALL replicate_table('checklist_templates', 'checklistTemplates');
 CALL replicate_table('checklist_runs', 'checklistRuns');
 
+-- Stock is the latest count plus the deltas after it, by occurred_at; on a tie the new movement
+-- follows the existing ones. The app predicts the result in applyStockMovement.
+CREATE FUNCTION apply_stock_movement() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
+DECLARE
+    counted_qty numeric;
+BEGIN
+    IF NEW.count IS NULL THEN
+        UPDATE parts SET qty_on_hand = trim_scale(qty_on_hand + NEW.delta)
+        WHERE id = NEW.part_id AND counted_at <= NEW.occurred_at;
+    ELSE
+        SELECT trim_scale(NEW.count + coalesce(sum(delta), 0)) INTO counted_qty
+        FROM stock_movements WHERE part_id = NEW.part_id AND occurred_at > NEW.occurred_at;
+
+        -- A new part is inserted with its first count, which then needs no update.
+        UPDATE parts SET qty_on_hand = counted_qty, counted_at = NEW.occurred_at
+        WHERE id = NEW.part_id AND counted_at <= NEW.occurred_at
+          AND (qty_on_hand, counted_at) <> (counted_qty, NEW.occurred_at);
+    END IF;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER apply_stock_movement AFTER INSERT ON stock_movements
+FOR EACH ROW EXECUTE FUNCTION apply_stock_movement();
+
 CREATE FUNCTION enqueue_media_deletion() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
 BEGIN

@@ -54,9 +54,7 @@ impl NewMovement {
     }
 }
 
-/// Stores `movements`, at most one for each part, and updates their parts' stock. A movement that
-/// occurred before the part's latest count changes nothing. The app predicts the result in
-/// `applyStockMovement`.
+/// Stores `movements`. The `apply_stock_movement` trigger updates their parts' stock.
 pub async fn record_movements(
     write: &mut GarageWrite,
     movements: &[NewMovement],
@@ -67,25 +65,11 @@ pub async fn record_movements(
         return Ok(());
     }
     sqlx::query!(
-        "WITH movement AS (
-             INSERT INTO stock_movements (
-                 id, garage_id, part_id, delta, count, reason, source_id, actor_id, occurred_at
-             )
-             SELECT id, $2, part_id, delta, count, $3, $4, $5, $6
-             FROM jsonb_populate_recordset(NULL::stock_movements, $1)
-             RETURNING part_id, delta, count
+        "INSERT INTO stock_movements (
+             id, garage_id, part_id, delta, count, reason, source_id, actor_id, occurred_at
          )
-         UPDATE parts SET
-             qty_on_hand = trim_scale(CASE
-                 WHEN movement.count IS NULL THEN qty_on_hand + movement.delta
-                 ELSE movement.count + (
-                     SELECT coalesce(sum(delta), 0) FROM stock_movements
-                     WHERE part_id = parts.id AND occurred_at > $6
-                 )
-             END),
-             counted_at = CASE WHEN movement.count IS NULL THEN counted_at ELSE $6 END
-         FROM movement
-         WHERE parts.id = movement.part_id AND counted_at <= $6",
+         SELECT id, $2, part_id, delta, count, $3, $4, $5, $6
+         FROM jsonb_populate_recordset(NULL::stock_movements, $1)",
         Json(movements) as _,
         write.garage_id,
         reason,

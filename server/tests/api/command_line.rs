@@ -14,7 +14,8 @@ fn openapi_document_is_current() {
     let output = run_binary("openapi", &[]);
 
     assert!(
-        output.stdout == include_bytes!("../../openapi.json"),
+        output.stdout
+            == std::fs::read(concat!(env!("CARGO_MANIFEST_DIR"), "/openapi.json")).unwrap(),
         "openapi.json is stale; in server/, run: cargo run -- openapi > openapi.json"
     );
 }

@@ -12,6 +12,7 @@ mod idempotency;
 mod imports;
 mod live_events;
 mod operations;
+mod query_plans;
 mod roles;
 mod row_level_security;
 mod service;
