@@ -10,6 +10,7 @@ import { device } from './index.js';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), openSettings: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-secure-store', () => ({
