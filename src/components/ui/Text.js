@@ -19,7 +19,11 @@ export function Text({ variant = 'body', color, align, style, ...textProps }) {
   return (
     <NativeText
       maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_SCALE : MAX_BODY_SCALE}
-      style={[textStyle, { color: colors[colorName], textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        textStyle,
+        { color: colors[colorName], textAlign: align, flexShrink: 1, maxWidth: '100%' },
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -23,10 +23,15 @@ function groupEntries(entries, field) {
 
 /**
  * Filters a part index and returns its `groups` of `{ key, value, parts }` by the field `groupBy`.
+ * Needed parts come first in each group.
  * With a `vehicleId`, the groups hold that vehicle's parts and `sharedParts` those with no vehicle.
  */
 export function selectPartGroups(index, { query, stock, vehicleId, groupBy }) {
-  const entries = searchPartIndex(index, query).filter(STOCK_PREDICATES[stock]);
+  const matches = searchPartIndex(index, query).filter(STOCK_PREDICATES[stock]);
+  const entries = [
+    ...matches.filter((entry) => entry.isNeeded),
+    ...matches.filter((entry) => !entry.isNeeded),
+  ];
   if (!vehicleId) return { groups: groupEntries(entries, groupBy), sharedParts: [] };
 
   const filterByVehicle = (id) => entries.filter(({ part }) => part.vehicleId === id);

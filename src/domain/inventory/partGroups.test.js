@@ -87,3 +87,15 @@ test('lists a vehicle’s parts, then the parts with no vehicle', () => {
   expect(groups.map((group) => listNames(group.parts))).toEqual([['Rotor']]);
   expect(listNames(sharedParts)).toEqual(['Ölfilter', 'Zip ties']);
 });
+
+test('lists the needed parts of a group first', () => {
+  const parts = [buildPart({ name: 'Axle', minQty: '0' }), buildPart({ name: 'Hub', minQty: '9' })];
+
+  const { groups } = selectPartGroups(buildPartIndex(parts), {
+    query: '',
+    stock: 'all',
+    groupBy: 'category',
+  });
+
+  expect(listNames(groups[0].parts)).toEqual(['Hub', 'Axle']);
+});

@@ -20,7 +20,7 @@ import {
 import { quoteCell } from '../../domain/import/textCells.js';
 import { useSheets } from '../../hooks/useSheets.js';
 
-const NO_COLUMN = { value: null, label: 'Not in this file' };
+const NO_COLUMN = { value: null, label: 'No column' };
 const ROW_LAYOUT = {
   flexDirection: 'row',
   alignItems: 'center',

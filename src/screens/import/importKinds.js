@@ -21,12 +21,12 @@ import { SERVICE_TYPE_LABELS } from '../../domain/labels.js';
 export const IMPORT_KINDS = {
   parts: {
     title: 'Import parts',
-    headline: 'Bring your spreadsheet',
+    headline: 'Bring your parts list',
     templateName: 'pitcart-parts.csv',
     fields: PART_FIELDS,
     canUpdate: true,
     existingReason: 'This part number is already here',
-    describeOutcome: () => 'You check every row before any part is added.',
+    describeOutcome: () => 'You see every row before any part is added.',
     formatRowCount: (count) => formatCount(count, 'part'),
     getRowName: (values) => values.name ?? values.partNumber,
     describeRow: (values, { currency }) =>

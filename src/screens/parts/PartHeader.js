@@ -16,6 +16,7 @@ import { isPartInStock } from '../../domain/stock.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useGarage } from '../../hooks/useGarage.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useMenu } from '../../hooks/useMenu.js';
 import { useQuickSubmit } from '../../hooks/useQuickSubmit.js';
 import { SupplyBadges } from './SupplyBadges.js';
@@ -116,6 +117,7 @@ function StockCounter({ part }) {
 
 export function PartHeader({ part }) {
   const { garage, canEdit } = useGarage();
+  const isCompact = useIsCompact();
   const details = joinDetails(
     [part.brand, part.partNumber].filter(Boolean).join(' '),
     part.location,
@@ -123,13 +125,13 @@ export function PartHeader({ part }) {
   );
   return (
     <Header leading="back" title={part.name} actions={canEdit && <PartActions part={part} />}>
-      {details !== '' && (
+      {details !== '' && !isCompact && (
         <Text variant="secondary" color="onHeaderMuted" align="center" numberOfLines={3} selectable>
           {details}
         </Text>
       )}
       <StockCounter part={part} />
-      <SupplyBadges part={part} justify="center" />
+      <SupplyBadges part={part} isDetailed justify="center" />
     </Header>
   );
 }

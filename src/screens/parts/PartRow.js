@@ -27,8 +27,9 @@ function StockGauge({ part }) {
       aria-label={`${onHand} on hand, minimum ${minimum}`}
       align="flex-end"
       gap={2}
+      style={{ maxWidth: '38%' }}
     >
-      <Row align="baseline" gap={4}>
+      <Row align="baseline" justify="flex-end" shouldWrap style={{ columnGap: 4 }}>
         <Text variant="figure" color={colors.figure}>
           {onHand}
         </Text>

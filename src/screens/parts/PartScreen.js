@@ -2,17 +2,14 @@ import { faWrench } from '@fortawesome/free-solid-svg-icons/faWrench';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { RowGroup } from '../../components/cards/Card.js';
-import { ValueRow } from '../../components/cards/ValueRow.js';
 import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { GroupedList } from '../../components/layout/GroupedList.js';
 import { RemovedScreen } from '../../components/states/RemovedScreen.js';
 import { Button } from '../../components/ui/Button.js';
 import { EqualColumns } from '../../components/ui/EqualColumns.js';
-import { Section } from '../../components/ui/Section.js';
 import { TextButton } from '../../components/ui/TextButton.js';
 import { useChooseVehicle } from '../../components/vehicles/useChooseVehicle.js';
-import { formatInteger, formatMileage, getVehicleName } from '../../domain/format.js';
+import { formatInteger } from '../../domain/format.js';
 import { sortMovementsNewestFirst } from '../../domain/inventory/stockHistory.js';
 import { useGarage } from '../../hooks/useGarage.js';
 import { useRecord } from '../../hooks/useRecord.js';
@@ -21,6 +18,7 @@ import { useSheets } from '../../hooks/useSheets.js';
 import { useVehicles } from '../../hooks/useVehicles.js';
 import { PlannedTasks } from '../tasks/PlannedTasks.js';
 import { MovementRow } from './MovementRow.js';
+import { PartDetails } from './PartDetails.js';
 import { PartHeader } from './PartHeader.js';
 import { RecountSheet } from './RecountSheet.js';
 
@@ -54,22 +52,6 @@ function StockActions({ part }) {
         onPress={() => openSheet(RecountSheet, { title: 'Recount', part })}
       />
     </EqualColumns>
-  );
-}
-
-function PartDetails({ part }) {
-  const vehicle = useRecord('vehicles', part.vehicleId);
-  return (
-    <Section title="Details">
-      <RowGroup>
-        <ValueRow name="For" value={vehicle ? getVehicleName(vehicle) : 'Any vehicle'} />
-        {part.category && <ValueRow name="Category" value={part.category} />}
-        <ValueRow name="Consumable" value={part.consumable ? 'Yes' : 'No'} />
-        {part.lifeMileage !== null && (
-          <ValueRow name="Expected life" value={formatMileage(part.lifeMileage, part.lifeUnit)} />
-        )}
-      </RowGroup>
-    </Section>
   );
 }
 

@@ -5,14 +5,15 @@ import { Card } from '../../components/cards/Card.js';
 import { Column, Row } from '../../components/ui/Flex.js';
 import { IconTile } from '../../components/ui/IconTile.js';
 import { Text } from '../../components/ui/Text.js';
-import { formatCount, formatWholeMoney } from '../../domain/format.js';
+import { formatCount } from '../../domain/format.js';
+import { formatEstimate } from '../../domain/inventory/formatEstimate.js';
 import { estimateRestockCost } from '../../domain/inventory/supply.js';
 import { useGarage } from '../../hooks/useGarage.js';
 import { AddNeededButton } from '../shopping/AddNeededButton.js';
 
 function describeCost({ cost, unpricedCount }, currency) {
   if (cost === '0') return null;
-  return `${unpricedCount > 0 ? 'At least' : 'About'} ${formatWholeMoney(cost, currency)} to restock`;
+  return `${unpricedCount > 0 ? 'At least' : 'About'} ${formatEstimate(cost, currency)} to restock`;
 }
 
 export function RestockCard({ neededParts }) {

@@ -1,11 +1,13 @@
 import { faBox } from '@fortawesome/free-solid-svg-icons/faBox';
 import { faCartShopping } from '@fortawesome/free-solid-svg-icons/faCartShopping';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faTruck } from '@fortawesome/free-solid-svg-icons/faTruck';
 
 import { Badge, BadgeRow } from '../../components/ui/Badge.js';
 import { PendingBadge } from '../../components/ui/PendingBadge.js';
 import { formatQuantity } from '../../domain/format.js';
 import { getPartSupply } from '../../domain/inventory/supply.js';
+import { isPartInStock } from '../../domain/stock.js';
 import { useRecordsBy } from '../../hooks/useRecordsBy.js';
 
 function QuantityBadge({ quantity, suffix, ...badgeProps }) {
@@ -13,19 +15,27 @@ function QuantityBadge({ quantity, suffix, ...badgeProps }) {
   return <Badge label={`${formatQuantity(quantity)} ${suffix}`} {...badgeProps} />;
 }
 
-/** What the part is short of, and how much of that the shopping list covers. */
-export function SupplyBadges({ part, justify }) {
+function StockBadge({ part, shortage }) {
+  if (shortage !== '0') return <Badge label={`Need ${formatQuantity(shortage)}`} tone="warning" />;
+  return isPartInStock(part) ? (
+    <Badge label="Stocked" icon={faCheck} tone="success" />
+  ) : (
+    <Badge label="None left" />
+  );
+}
+
+/**
+ * What the part is short of, and how much of that the shopping list covers. Unless `isDetailed`,
+ * the stock badge appears only for a shortage that nobody has acted on.
+ */
+export function SupplyBadges({ part, isDetailed, justify }) {
   const supply = getPartSupply(part, useRecordsBy('shoppingItems', 'partId', part.id));
-  const uncoveredText = formatQuantity(supply.uncoveredQty);
-  const isPartlyCovered = supply.uncoveredQty !== supply.shortage;
+  const { shortage, uncoveredQty } = supply;
+  const isUnlisted = shortage !== '0' && uncoveredQty === shortage;
   return (
     <BadgeRow justify={justify}>
-      {supply.uncoveredQty !== '0' && (
-        <Badge
-          label={isPartlyCovered ? `${uncoveredText} still short` : `Need ${uncoveredText}`}
-          tone="warning"
-        />
-      )}
+      {(isDetailed || isUnlisted) && <StockBadge part={part} shortage={shortage} />}
+      {!isUnlisted && <QuantityBadge quantity={uncoveredQty} suffix="still short" tone="warning" />}
       <QuantityBadge
         quantity={supply.listedQty}
         suffix="on the shopping list"

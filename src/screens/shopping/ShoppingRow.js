@@ -10,10 +10,10 @@ import { Text } from '../../components/ui/Text.js';
 import {
   formatQuantity,
   formatRelativeTime,
-  formatWholeMoney,
   getMemberName,
   joinDetails,
 } from '../../domain/format.js';
+import { formatEstimate } from '../../domain/inventory/formatEstimate.js';
 import { estimateItemCost } from '../../domain/shopping/shoppingList.js';
 import { canRestock } from '../../domain/shopping/statuses.js';
 import { useGarage } from '../../hooks/useGarage.js';
@@ -31,7 +31,7 @@ function useItemDetails(item, part) {
   if (item.status !== 'needed')
     return joinDetails(getMemberName(editor), formatRelativeTime(item.editedAt));
   const cost = estimateItemCost(item, part);
-  return joinDetails(part?.partNumber, cost && `about ${formatWholeMoney(cost, garage.currency)}`);
+  return joinDetails(part?.partNumber, cost && `about ${formatEstimate(cost, garage.currency)}`);
 }
 
 export const ShoppingRow = memo(function ShoppingRow({ item }) {
@@ -54,7 +54,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item }) {
       )}
       <BadgeRow>
         {item.restockedAt && <Badge label="Added to stock" icon={faCheck} tone="success" />}
-        {canRestock(item) && <Badge label="Not in stock yet" tone="warning" />}
+        {canRestock(item) && <Badge label="Not added to stock" tone="warning" />}
         <PendingBadge id={item.id} />
       </BadgeRow>
     </ListRow>
