@@ -44,6 +44,8 @@ function createPhoneProject(platform) {
 export default {
   // The first test of a file pays for Babel transforms when the cache is cold.
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores means no parallelism.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,
