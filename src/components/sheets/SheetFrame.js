@@ -1,12 +1,17 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, useState } from 'react';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { RADIUS, SCREEN_PADDING } from '../../theme/tokens.js';
+import { Touchable } from '../ui/Touchable.js';
 
 const ANIMATION = { duration: 200 };
+const CLOSE_TIMEOUT_MS = 2 * ANIMATION.duration;
+const CLOSED_INDEX = -1;
+const SCRIM = { backgroundColor: 'rgba(0, 0, 0, 0.5)', pointerEvents: 'none' };
 
 /** True inside a sheet, where a text input must be the bottom sheet's own. */
 export const IsInSheetContext = createContext(false);
@@ -35,16 +40,11 @@ function Handle() {
   return <Grip />;
 }
 
-function Backdrop(backdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Dismiss"
-      accessibilityHint="Closes the sheet"
-    />
-  );
+// The library's own backdrop has no accessibility action, so a screen reader activates it with a
+// touch at its center, which presses whatever a tall sheet shows there.
+function Scrim({ animatedIndex, style }) {
+  const fade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() - CLOSED_INDEX }));
+  return <Animated.View style={[style, SCRIM, fade]} />;
 }
 
 /** Slides `Content` in, and calls `onClosed` with its result once it has slid out. */
@@ -61,13 +61,28 @@ export function SheetFrame({ Content, contentProps, isCovered, onClosed }) {
     Keyboard.dismiss();
   }
 
+  function dismissSheet() {
+    if (!isClosing) closeSheet(undefined);
+  }
+
+  const handleBackPress = useEffectEvent(dismissSheet);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheetRef.current.close();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
   }, []);
+
+  // The library never calls `onClose` when the keyboard hides or the content resizes during the
+  // closing animation. The invisible frame would then block every touch.
+  const reportClosed = () => onClosed(resultRef.current);
+  const handleCloseTimeout = useEffectEvent(reportClosed);
+  useEffect(() => {
+    if (!isClosing) return undefined;
+    const timer = setTimeout(() => handleCloseTimeout(), CLOSE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
 
   return (
     <View
@@ -75,23 +90,31 @@ export function SheetFrame({ Content, contentProps, isCovered, onClosed }) {
       aria-label={contentProps.title ?? 'Options'}
       aria-modal={!isCovered}
       aria-hidden={isCovered}
-      onAccessibilityEscape={() => closeSheet()}
+      onAccessibilityEscape={dismissSheet}
       pointerEvents={isClosing ? 'box-only' : 'auto'}
       style={[StyleSheet.absoluteFill, { overflow: 'hidden' }]}
     >
+      <Touchable
+        label="Dismiss"
+        accessibilityHint="Closes the sheet"
+        onPress={dismissSheet}
+        onAccessibilityTap={dismissSheet}
+        style={StyleSheet.absoluteFill}
+      />
       <BottomSheet
         ref={sheetRef}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={ANIMATION}
-        backdropComponent={Backdrop}
+        backdropComponent={Scrim}
         backgroundComponent={Background}
         handleComponent={Handle}
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={insets.top + 24}
-        onClose={() => onClosed(resultRef.current)}
+        onAnimate={(_fromIndex, toIndex) => toIndex === CLOSED_INDEX && setIsClosing(true)}
+        onClose={reportClosed}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: insets.bottom + 16 }}>
