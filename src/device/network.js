@@ -1,5 +1,10 @@
 import { fetch } from 'expo/fetch';
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+
+// Android reports a transport that expo-network cannot name, such as satellite, as disconnected.
+function isPossiblyConnected({ isConnected, type }) {
+  return isConnected || type === NetworkStateType.UNKNOWN;
+}
 
 export const network = {
   fetchStream: fetch,
@@ -12,14 +17,14 @@ export const network = {
     // Android emits no event to an app that starts offline, so the initial state is queried.
     let shouldReportInitialState = true;
     getNetworkStateAsync().then(
-      ({ isConnected }) => shouldReportInitialState && listener(isConnected),
+      (state) => shouldReportInitialState && listener(isPossiblyConnected(state)),
       // With an unknown state, requests are attempted and their outcome decides.
       () => shouldReportInitialState && listener(true),
     );
 
-    const subscription = addNetworkStateListener(({ isConnected }) => {
+    const subscription = addNetworkStateListener((state) => {
       shouldReportInitialState = false;
-      listener(isConnected);
+      listener(isPossiblyConnected(state));
     });
 
     return () => {

@@ -3,6 +3,7 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { network } from './network.js';
 
 jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),
 }));
@@ -48,6 +49,15 @@ test('an unknown state counts as connected', async () => {
   await initialQuery;
 
   expect(listener.mock.calls).toEqual([[true]]);
+});
+
+test('a network of an unknown type counts as connected', () => {
+  const { listener, emitState } = subscribeToNetwork(new Promise(() => {}));
+
+  emitState({ isConnected: false, type: 'UNKNOWN' });
+  emitState({ isConnected: false, type: 'NONE' });
+
+  expect(listener.mock.calls).toEqual([[true], [false]]);
 });
 
 test('nothing is reported after unsubscribing', async () => {
