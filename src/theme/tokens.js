@@ -18,6 +18,8 @@ export const TEXT_STYLES = {
   title: { fontFamily: display, fontSize: 28, lineHeight: 32, textTransform: 'uppercase' },
   largeFigure: { fontFamily: display, fontSize: 64, lineHeight: 70 },
   figure: { fontFamily: display, fontSize: 24, lineHeight: 28 },
+  // Nested in a figure. Android applies a nested line height to the whole line, so they must match.
+  figureUnit: { fontFamily: regular, fontSize: 14, lineHeight: 28 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: strong, fontSize: 16, lineHeight: 22 },
   secondary: { fontFamily: regular, fontSize: 14, lineHeight: 20 },

@@ -101,7 +101,7 @@ function RunHeader({ run }) {
         </Text>
         <Text variant="figure" color="onHeader" style={{ flexShrink: 0 }}>
           {doneCount}
-          <Text variant="secondary" color="onHeaderMuted">{` of ${run.items.length}`}</Text>
+          <Text variant="figureUnit" color="onHeaderMuted">{` of ${run.items.length}`}</Text>
         </Text>
       </Row>
       <ProgressBar

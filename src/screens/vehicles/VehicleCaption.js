@@ -14,7 +14,7 @@ export function MileageFigure({ vehicle }) {
   return (
     <Text variant="figure" color="onHeader" style={{ flexShrink: 0 }}>
       {formatInteger(vehicle.mileage)}
-      <Text variant="secondary" color="onHeaderMuted">
+      <Text variant="figureUnit" color="onHeaderMuted">
         {` ${vehicle.mileageUnit}`}
       </Text>
     </Text>

@@ -42,7 +42,12 @@ export function CameraStep({ onCapture, onUnavailable }) {
 
   return (
     <Screen header={<Header leading="close" title="Camera" actions={flashButton} />}>
-      <Column flex={1} justify="center" style={{ backgroundColor: colors.photoBackground }}>
+      <Column
+        flex={1}
+        align="center"
+        justify="center"
+        style={{ backgroundColor: colors.photoBackground }}
+      >
         <CameraView
           ref={cameraRef}
           flash={isFlashOn ? 'on' : 'off'}
