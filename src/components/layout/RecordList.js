@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
+import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { SCREEN_PADDING } from '../../theme/tokens.js';
 
-// The bottom padding clears a FloatingButton, a toast and the home bar.
-const CONTENT = { paddingHorizontal: SCREEN_PADDING, paddingBottom: 88 };
+// Clears a FloatingButton and a toast.
+const MIN_BOTTOM_PADDING = 88;
 
 // FlashList's default keeps the first visible row still, which hides a row added above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -14,6 +15,7 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 export function RecordList(listProps) {
   const { engine } = useRuntime();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const paddingBottom = Math.max(MIN_BOTTOM_PADDING, useBottomInset());
 
   async function refreshGarage() {
     setIsRefreshing(true);
@@ -23,7 +25,7 @@ export function RecordList(listProps) {
 
   return (
     <FlashList
-      contentContainerStyle={CONTENT}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
+import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { ToastContext } from '../../hooks/useToast.js';
 import { FLOATING_SHADOW, RADIUS, SCREEN_PADDING } from '../../theme/tokens.js';
 import { Row } from '../ui/Flex.js';
@@ -31,9 +30,7 @@ const Frame = styled.View`
 
 function Toast({ toast, onDismiss }) {
   const { message, tone = 'success', actionLabel, onAction } = toast;
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const bottom = Math.max(insets.bottom, keyboardHeight) + TAB_BAR_CLEARANCE;
+  const bottom = useBottomInset() + TAB_BAR_CLEARANCE;
 
   function runAction() {
     onDismiss();
