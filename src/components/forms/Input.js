@@ -7,6 +7,7 @@ import { FONT_FAMILY } from '../../theme/tokens.js';
 import { IsInSheetContext } from '../sheets/SheetFrame.js';
 import { Text } from '../ui/Text.js';
 import { FieldBox } from './Field.js';
+import { getSelectionProps } from './getSelectionProps.js';
 
 const SINGLE_LINE = {
   flex: 1,
@@ -35,7 +36,7 @@ export function Input({ label, hasError, suffix, trailing, onFocus, onBlur, ...i
         aria-label={label}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.link}
+        {...getSelectionProps(colors.link)}
         style={[SINGLE_LINE, inputProps.multiline && MULTILINE, { color: colors.text }]}
         onFocus={(event) => {
           setIsFocused(true);

@@ -6,6 +6,7 @@ import { useRef, useState } from 'react';
 import { styled } from 'styled-components/native';
 
 import { FONT_FAMILY, MIN_TOUCH_SIZE, RADIUS } from '../../theme/tokens.js';
+import { getSelectionProps } from '../forms/getSelectionProps.js';
 import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';
 
@@ -20,7 +21,7 @@ const Frame = styled.View`
 const Input = styled.TextInput.attrs(({ theme, placeholder }) => ({
   'aria-label': placeholder,
   placeholderTextColor: theme.colors.onHeaderMuted,
-  selectionColor: theme.colors.accent,
+  ...getSelectionProps(theme.colors.accent),
   maxFontSizeMultiplier: 1.5,
 }))`
   flex: 1;
