@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
@@ -14,6 +15,13 @@ import { useAppLinks } from './useAppLinks.js';
 import { usePasswordClearedNotice } from './usePasswordClearedNotice.js';
 
 const Stack = createStackNavigator();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  // By default, turning the animation off for reduced motion also turns off swipe back.
+  gestureEnabled: Platform.OS === 'ios',
+};
 
 function useNavigationTheme() {
   const { isDark, colors } = useTheme();
@@ -61,7 +69,7 @@ export function RootNavigator() {
   if (session.status === 'restoring') return null;
   return (
     <NavigationContainer key={scopeKey} theme={navigationTheme} onReady={splash.hide}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {listRoutes(session).map((route) => (
           <Stack.Screen
             key={route.name}

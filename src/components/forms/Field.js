@@ -1,5 +1,6 @@
 import { styled } from 'styled-components/native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { RADIUS } from '../../theme/tokens.js';
 import { Column } from '../ui/Flex.js';
 import { Text } from '../ui/Text.js';
@@ -21,6 +22,7 @@ export const FieldBox = styled.View`
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, error, hint, children }) {
+  useAnnouncement(error && label ? `${label}: ${error}` : error);
   return (
     <Column gap={6}>
       {label ? <Text variant="secondaryStrong">{label}</Text> : null}

@@ -12,6 +12,7 @@ export function Stepper({ label, text, onDecrease, onIncrease }) {
       <IconButton
         icon={faMinus}
         label={`Decrease ${label}`}
+        accessibilityValue={{ text }}
         variant="plain"
         size={36}
         onPress={onDecrease}
@@ -22,6 +23,7 @@ export function Stepper({ label, text, onDecrease, onIncrease }) {
       <IconButton
         icon={faPlus}
         label={`Increase ${label}`}
+        accessibilityValue={{ text }}
         variant="plain"
         size={36}
         onPress={onIncrease}

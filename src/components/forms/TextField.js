@@ -3,6 +3,13 @@ import { useController } from 'react-hook-form';
 import { Field } from './Field.js';
 import { Input } from './Input.js';
 
+const EMAIL = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'email',
+};
+
 /** Keyboard settings for each kind of text. */
 const KINDS = {
   text: {},
@@ -10,7 +17,9 @@ const KINDS = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
   integer: { inputMode: 'numeric', selectTextOnFocus: true },
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
-  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
+  email: EMAIL,
+  // iOS stores a password with the field that is marked as its username.
+  login: { ...EMAIL, textContentType: 'username' },
   notes: { multiline: true },
 };
 
@@ -28,6 +37,7 @@ export function TextField({ name, label, isLabelHidden, hint, kind = 'text', ...
         label={label}
         value={value ?? ''}
         hasError={Boolean(error)}
+        accessibilityHint={error?.message ?? hint}
         onChangeText={onChange}
         onBlur={onBlur}
         {...KINDS[kind]}

@@ -3,6 +3,7 @@ import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { styled } from 'styled-components/native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -25,6 +26,7 @@ const Frame = styled.View`
 
 /** An inline message. It renders nothing without a `message`. */
 export function Notice({ message, tone = 'warning', icon = TONE_ICONS[tone] }) {
+  useAnnouncement(tone === 'danger' && message);
   if (!message) return null;
   return (
     <Frame $tone={tone} accessible role={tone === 'danger' ? 'alert' : undefined}>

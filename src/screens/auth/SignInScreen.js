@@ -52,7 +52,7 @@ export function SignInScreen({ navigation }) {
       <TextField
         name="email"
         label="E-mail"
-        kind="email"
+        kind="login"
         placeholder="you@example.com"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}

@@ -34,7 +34,7 @@ export function SignUpScreen({ route }) {
       <TextField
         name="email"
         label="E-mail"
-        kind="email"
+        kind="login"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

@@ -69,6 +69,8 @@ function StockCounter({ part }) {
   const submit = useQuickSubmit();
   const onHand = formatQuantity(part.qtyOnHand);
   const minimum = formatQuantity(part.minQty);
+  // iOS has no live regions, but VoiceOver speaks the new value of the pressed button.
+  const accessibilityValue = { text: `${onHand} on hand` };
 
   function adjustStock(delta) {
     return submit('part/moveStock', { id: createId(), partId: part.id, delta });
@@ -80,6 +82,7 @@ function StockCounter({ part }) {
         <IconButton
           icon={faMinus}
           label="Decrease stock"
+          accessibilityValue={accessibilityValue}
           size={STOCK_BUTTON_SIZE}
           isDisabled={!isPartInStock(part)}
           onPress={() => adjustStock(getDecrementDelta(part))}
@@ -107,6 +110,7 @@ function StockCounter({ part }) {
         <IconButton
           icon={faPlus}
           label="Increase stock"
+          accessibilityValue={accessibilityValue}
           size={STOCK_BUTTON_SIZE}
           onPress={() => adjustStock('1')}
         />
