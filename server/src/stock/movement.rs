@@ -82,7 +82,6 @@ pub async fn record_movements(
     Ok(())
 }
 
-// Ordering by part puts equal ids next to each other, which compresses better.
 pub async fn list_changed_movements(
     connection: &mut PgConnection,
     garage_id: Uuid,
@@ -91,7 +90,7 @@ pub async fn list_changed_movements(
     sqlx::query_as!(
         StockMovement,
         "SELECT * FROM stock_movements WHERE garage_id = $1 AND revision > $2
-         ORDER BY part_id, occurred_at, revision",
+         ORDER BY revision",
         garage_id,
         after_revision,
     )
