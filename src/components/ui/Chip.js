@@ -51,9 +51,10 @@ export function Chip({ label, icon, variant = 'header', isSelected, hasMenu, ...
 }
 
 /** One line of chips that scrolls to the screen's edges. */
-export function ChipRow({ children }) {
+export function ChipRow({ ref, children }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
