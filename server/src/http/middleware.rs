@@ -4,7 +4,7 @@ use std::time::Duration;
 use axum::Router;
 use axum::extract::{DefaultBodyLimit, Request};
 use axum::http::{HeaderValue, header};
-use axum::middleware::{Next, from_fn};
+use axum::middleware::{Next, from_fn, map_request};
 use axum::response::{IntoResponse, Response};
 use tower_http::CompressionLevel;
 use tower_http::catch_panic::CatchPanicLayer;
@@ -16,6 +16,7 @@ use tower_http::timeout::RequestBodyTimeoutLayer;
 use tower_http::trace::{DefaultOnResponse, TraceLayer};
 use tracing::{Level, Span};
 
+use super::unread_body::drain_body_on_drop;
 use crate::error::{ApiError, ApiResult};
 
 const MAX_JSON_BODY_BYTES: usize = 1024 * 1024;
@@ -43,6 +44,7 @@ pub fn apply_middleware(router: Router) -> Router {
 
     router
         .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
+        .layer(map_request(async |request| drain_body_on_drop(request, UPLOAD_TIMEOUT)))
         .layer(RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT))
         .layer(from_fn(enforce_timeout))
         .layer(CatchPanicLayer::custom(respond_to_panic))

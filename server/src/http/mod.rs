@@ -4,6 +4,7 @@ mod extract;
 mod middleware;
 mod openapi;
 mod router;
+mod unread_body;
 
 pub use extract::{Created, Json, JsonResult, Path, Query};
 pub use router::{build_openapi, build_router};

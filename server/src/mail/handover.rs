@@ -55,7 +55,7 @@ fn render_page(kind: LinkKind) -> ApiResult<impl IntoResponse> {
         LinkKind::Magic => HandoverPage {
             heading: "Finish signing in",
             introduction: "Open the app and you're in.",
-            hint: "Not on your phone? Enter the code from the e-mail in the app instead.",
+            hint: "Not on your phone? Enter the code from the same message in the app.",
             deep_link: "pitcart://magic",
             nonce: &nonce,
         },

@@ -58,11 +58,15 @@ impl MediaStore {
 
     /// Returns once both files are durable, so that a committed row never names a missing file.
     pub async fn write_files(&self, storage_key: &str, image: &ProcessedImage) -> io::Result<()> {
-        tokio::try_join!(
+        let (file_result, thumbnail_result) = tokio::join!(
             self.write_file(storage_key, Variant::File, &image.file),
             self.write_file(storage_key, Variant::Thumbnail, &image.thumbnail),
-        )?;
-        Ok(())
+        );
+        let result = file_result.and(thumbnail_result);
+        if result.is_err() {
+            self.remove_files(storage_key).await?;
+        }
+        result
     }
 
     pub async fn open_file(&self, storage_key: &str, variant: Variant) -> io::Result<File> {

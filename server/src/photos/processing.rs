@@ -1,11 +1,14 @@
 //! Turns an upload into an upright JPEG without metadata, and its thumbnail.
 
 use std::fs::File;
-use std::io::BufReader;
+use std::io::{Cursor, Read};
 
 use anyhow::ensure;
 use image::codecs::jpeg::JpegEncoder;
-use image::{DynamicImage, ImageDecoder, ImageReader, ImageResult, Rgba, RgbaImage};
+use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, ImageResult, Rgba, RgbaImage};
+use zune_jpeg::zune_core::bytestream::ZCursor;
+use zune_jpeg::zune_core::options::DecoderOptions;
+use zune_jpeg::{JpegDecoder, JpegScale};
 
 use crate::blocking_pool::BlockingPool;
 use crate::error::{ApiError, ApiResult};
@@ -42,9 +45,11 @@ impl ImageProcessor {
     }
 }
 
-fn convert_image(upload: File) -> anyhow::Result<ProcessedImage> {
-    let reader = ImageReader::new(BufReader::new(upload)).with_guessed_format()?;
-    let mut decoder = reader.into_decoder()?;
+fn convert_image(mut upload: File) -> anyhow::Result<ProcessedImage> {
+    let mut bytes = Vec::new();
+    upload.read_to_end(&mut bytes)?;
+    let format = image::guess_format(&bytes)?;
+    let mut decoder = ImageReader::with_format(Cursor::new(&bytes), format).into_decoder()?;
 
     // The header is checked before any pixel is allocated: a 400 KB PNG can hold 400 megapixels.
     let (width, height) = decoder.dimensions();
@@ -53,6 +58,9 @@ fn convert_image(upload: File) -> anyhow::Result<ProcessedImage> {
             && decoder.total_bytes() <= MAX_DECODED_BYTES,
         "{width} x {height} pixels exceed the decoding limit"
     );
+    if format == ImageFormat::Jpeg {
+        verify_jpeg(&bytes)?;
+    }
 
     let orientation = decoder.orientation()?;
     let mut photo = shrink_image(DynamicImage::from_decoder(decoder)?, PHOTO_LONG_EDGE);
@@ -65,6 +73,17 @@ fn convert_image(upload: File) -> anyhow::Result<ProcessedImage> {
         file: encode_jpeg(&photo)?,
         thumbnail: encode_jpeg(&shrink_image(photo, THUMBNAIL_LONG_EDGE))?,
     })
+}
+
+/// The image crate decodes a truncated JPEG without an error, and fills the missing rows with gray.
+fn verify_jpeg(bytes: &[u8]) -> anyhow::Result<()> {
+    let options = DecoderOptions::default()
+        .set_strict_mode(true)
+        .jpeg_set_scale(JpegScale::Eighth)
+        .set_max_width(usize::MAX)
+        .set_max_height(usize::MAX);
+    JpegDecoder::new_with_options(ZCursor::new(bytes), options).decode()?;
+    Ok(())
 }
 
 fn shrink_image(image: DynamicImage, max_long_edge: u32) -> DynamicImage {

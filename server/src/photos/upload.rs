@@ -28,12 +28,10 @@ pub async fn upload_photo(
     multipart: Result<Multipart, MultipartRejection>,
 ) -> ApiResult<Response> {
     let state = &request.state;
-    // A phone that is still sending takes a refusal for a network failure, and would retry forever.
-    let upload = read_upload(multipart, &state.media_store).await;
-    // Authorizes before decoding, which is too slow to run under the garage's lock.
+    // Authorizes, then releases the garage's lock while the file is received and decoded.
     drop(GarageWrite::begin(&request, Target::Vehicle(id), Role::Editor).await?);
 
-    let PhotoUpload { file, fields } = upload?;
+    let PhotoUpload { file, fields } = read_upload(multipart, &state.media_store).await?;
     let fields: PhotoUploadFields = parse_input(fields)?;
     let file = file.ok_or_else(|| ApiError::invalid_field("file", "is required"))?;
     let image = state.image_processor.process_upload(file).await?;

@@ -35,20 +35,29 @@ pub struct TestUser {
 
 impl TestApp {
     pub async fn start() -> Self {
+        Self::start_with(|_config| {}).await
+    }
+
+    pub async fn start_with(configure: fn(&mut Config)) -> Self {
         let database = Arc::new(TestDatabase::create().await);
-        Self::start_instance(database, Arc::new(TempDir::new().unwrap())).await
+        Self::start_instance(database, Arc::new(TempDir::new().unwrap()), configure).await
     }
 
     /// Starts another server on the same database and media directory.
     pub async fn start_second_instance(&self) -> Self {
-        Self::start_instance(self.database.clone(), self.media_directory.clone()).await
+        Self::start_instance(self.database.clone(), self.media_directory.clone(), |_config| {})
+            .await
     }
 
-    async fn start_instance(database: Arc<TestDatabase>, media_directory: Arc<TempDir>) -> Self {
+    async fn start_instance(
+        database: Arc<TestDatabase>,
+        media_directory: Arc<TempDir>,
+        configure: fn(&mut Config),
+    ) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let bind_address = listener.local_addr().unwrap();
         let base_url = format!("http://{bind_address}");
-        let config = Config {
+        let mut config = Config {
             database: database.connect_options(),
             database_pool_size: POOL_SIZE,
             jwt_secret: "0123456789abcdef0123456789abcdef".to_owned(),
@@ -59,6 +68,7 @@ impl TestApp {
             bind_address,
             trusted_proxy_count: 0,
         };
+        configure(&mut config);
         let pool = database::connect(config.database.clone(), POOL_SIZE).await.unwrap();
         let mail = Arc::new(RecordingTransport::default());
         let state = AppState::new(config, pool, mail.clone()).unwrap();

@@ -46,6 +46,10 @@ impl TestClient {
         TestRequest(self.build_request(Method::POST, path).json(&body))
     }
 
+    pub fn put(&self, path: impl AsRef<str>, body: Value) -> TestRequest {
+        TestRequest(self.build_request(Method::PUT, path).json(&body))
+    }
+
     pub fn patch(&self, path: impl AsRef<str>, body: Value) -> TestRequest {
         TestRequest(self.build_request(Method::PATCH, path).json(&body))
     }

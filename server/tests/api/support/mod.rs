@@ -1,16 +1,21 @@
+mod accounts;
 mod app;
 mod client;
 mod clock;
+mod concurrency;
 mod database;
 mod event_stream;
 mod garage;
 mod mail;
+mod photos;
 mod records;
+mod sql;
 
-pub use app::{TestApp, TestUser};
+pub use app::{PASSWORD, TestApp, TestUser};
 pub use client::{JsonExt, TestClient, TestRequest, TestResponse};
 pub use clock::advance_server_clock;
 pub use database::list_garage_tables;
 pub use event_stream::EventStream;
 pub use garage::{TestGarage, build_entry};
+pub use photos::{build_photo_form, build_upload_form, encode_image};
 pub use records::create_id;
