@@ -31,7 +31,8 @@ impl TryFrom<String> for Timestamp {
     fn try_from(text: String) -> Result<Self, Self::Error> {
         DateTime::parse_from_rfc3339(&text)
             .ok()
-            .map(|instant| instant.to_utc())
+            // Like PostgreSQL, this reads a leap second as the next second, which may be in 10000.
+            .and_then(|instant| DateTime::from_timestamp_millis(instant.timestamp_millis()))
             .filter(|instant| YEAR_RANGE.contains(&instant.year()))
             .map(Self::from)
             .ok_or("must be an RFC 3339 timestamp in the years 1900 to 9999")
