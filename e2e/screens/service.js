@@ -95,6 +95,12 @@ export const screens = [
     ...EDITING,
     open: defineTabOpener('Installed Parts', [/^Front pads/]),
   },
+  {
+    name: 'Service form',
+    state: 'installed part',
+    ...EDITING,
+    open: defineTabOpener('Installed Parts', ['Add installed part', 'Air filter']),
+  },
   { name: 'Installed parts', open: defineTabOpener('Installed Parts') },
   { name: 'Installed parts', ...EMPTY, open: defineTabOpener('Installed Parts') },
   {

@@ -66,13 +66,16 @@ const VIEW_PREDICATES = {
 
 /**
  * Selects the items of `view` ('installed', 'consumables' or 'replaced'). `wornItems` have used at
- * least 80% of their life, most worn first; `otherItems` keep their order.
+ * least 80% of their life, and `otherItems` are the rest. Both list the most worn first.
  */
 export function selectInstalledView(items, view) {
-  const viewItems = items.filter(VIEW_PREDICATES[view]);
+  const getRatio = (item) => item.wear?.ratio ?? -1;
+  const viewItems = items
+    .filter(VIEW_PREDICATES[view])
+    .sort((left, right) => getRatio(right) - getRatio(left));
   const isWorn = ({ wear }) => wear !== null && wear.level !== 'good';
   return {
-    wornItems: viewItems.filter(isWorn).sort((left, right) => right.wear.ratio - left.wear.ratio),
+    wornItems: viewItems.filter(isWorn),
     otherItems: viewItems.filter((item) => !isWorn(item)),
   };
 }

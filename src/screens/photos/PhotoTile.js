@@ -17,7 +17,7 @@ import { RADIUS } from '../../theme/tokens.js';
 
 const OVERLAY = [
   StyleSheet.absoluteFill,
-  { justifyContent: 'space-between', paddingHorizontal: 8, paddingVertical: 5 },
+  { justifyContent: 'space-between', paddingHorizontal: 10, paddingVertical: 8 },
 ];
 
 function UploadStatus({ photoId }) {

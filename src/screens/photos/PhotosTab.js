@@ -13,40 +13,47 @@ import { FloatingButton } from '../../components/ui/FloatingButton.js';
 import { SectionHeader } from '../../components/ui/Section.js';
 import { Text } from '../../components/ui/Text.js';
 import { VehicleHeader } from '../../components/vehicles/VehicleHeader.js';
+import { formatDate } from '../../domain/format.js';
 import { useGarage } from '../../hooks/useGarage.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { RADIUS, SCREEN_PADDING } from '../../theme/tokens.js';
 import { PhotoTile } from './PhotoTile.js';
 import { useAlbum } from './useAlbum.js';
 
-const CELL_PADDING = 4;
-const COVER = { aspectRatio: 16 / 9, borderRadius: RADIUS.sheet };
+const CELL_PADDING = 6;
+const FEATURED_TILE = { aspectRatio: 16 / 9, borderRadius: RADIUS.sheet };
+const GRID_TILE = { aspectRatio: 4 / 3, borderRadius: RADIUS.card };
 
-function GalleryHeader({ coverPhoto, photoCount, limit }) {
+/** Shows the cover photo large or, without one, the latest of `photos`. */
+function GalleryHeader({ coverPhoto, photos, limit }) {
+  const badge = coverPhoto
+    ? { label: 'Cover', icon: faStar, tone: 'warning' }
+    : { label: 'Latest' };
   return (
-    <Column
-      gap={4}
-      style={{ paddingHorizontal: CELL_PADDING, paddingTop: coverPhoto ? SCREEN_PADDING : 4 }}
-    >
-      {coverPhoto && (
-        <PhotoTile photo={coverPhoto} label="Cover photo" variant="file" style={COVER}>
-          <Column padding={6}>
-            <Badge label="Cover" icon={faStar} tone="warning" />
-          </Column>
-        </PhotoTile>
-      )}
+    <Column gap={4} style={{ paddingHorizontal: CELL_PADDING, paddingTop: SCREEN_PADDING }}>
+      <PhotoTile
+        photo={coverPhoto ?? photos[0]}
+        label={`${badge.label} photo`}
+        variant="file"
+        style={FEATURED_TILE}
+      >
+        <Badge {...badge} />
+      </PhotoTile>
       <SectionHeader
         title="All photos"
-        trailing={<Text variant="label">{`${photoCount} of ${limit}`}</Text>}
+        trailing={<Text variant="label">{`${photos.length} of ${limit}`}</Text>}
       />
     </Column>
   );
 }
 
-function renderPhoto({ item }) {
+function renderPhoto({ item: photo }) {
   return (
-    <Column padding={CELL_PADDING}>
-      <PhotoTile photo={item} />
+    <Column gap={4} style={{ paddingHorizontal: CELL_PADDING, paddingBottom: 12 }}>
+      <PhotoTile photo={photo} style={GRID_TILE} />
+      <Text variant="secondary" numberOfLines={1} aria-hidden style={{ paddingHorizontal: 4 }}>
+        {photo.caption ?? formatDate(photo.takenAt)}
+      </Text>
     </Column>
   );
 }
@@ -68,7 +75,7 @@ export function PhotosTab({ vehicle }) {
         <EmptyState
           icon={faImages}
           title="No photos yet"
-          message="Track days, the build and the damage all go here, and one becomes the cover."
+          message="Track days, the build and the damage all go here, and one can be the cover."
         >
           {canEdit && <Button {...addButtonProps} />}
         </EmptyState>
@@ -81,11 +88,11 @@ export function PhotosTab({ vehicle }) {
       <Column flex={1} style={{ marginHorizontal: -CELL_PADDING }}>
         <RecordList
           data={photos}
-          numColumns={3}
+          numColumns={2}
           keyExtractor={(photo) => photo.id}
           renderItem={renderPhoto}
           ListHeaderComponent={
-            <GalleryHeader coverPhoto={coverPhoto} photoCount={photos.length} limit={limit} />
+            <GalleryHeader coverPhoto={coverPhoto} photos={photos} limit={limit} />
           }
         />
       </Column>

@@ -4,7 +4,7 @@ import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useNavigation } from '@react-navigation/native';
 
 import { ActionRow } from '../../components/cards/ActionRow.js';
-import { Card, RowGroup } from '../../components/cards/Card.js';
+import { RowGroup } from '../../components/cards/Card.js';
 import { Chevron, ListRow } from '../../components/cards/ListRow.js';
 import { NotesSection } from '../../components/cards/NotesSection.js';
 import { ValueRow } from '../../components/cards/ValueRow.js';
@@ -12,73 +12,32 @@ import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { Header } from '../../components/layout/Header.js';
 import { ScrollBody } from '../../components/layout/ScrollBody.js';
 import { RemovedScreen } from '../../components/states/RemovedScreen.js';
-import { Badge, BadgeRow } from '../../components/ui/Badge.js';
 import { CheckMark } from '../../components/ui/Checkbox.js';
-import { Column, Row } from '../../components/ui/Flex.js';
 import { IconButton } from '../../components/ui/IconButton.js';
-import { PendingBadge } from '../../components/ui/PendingBadge.js';
 import { Section } from '../../components/ui/Section.js';
 import { Text } from '../../components/ui/Text.js';
-import {
-  formatFullDate,
-  formatMileage,
-  formatMoney,
-  getMemberName,
-  getVehicleName,
-  joinDetails,
-} from '../../domain/format.js';
-import { SERVICE_TYPE_LABELS } from '../../domain/labels.js';
-import { getEntryCost, getPartsCost } from '../../domain/service/costs.js';
+import { formatMoney, getNumberedVehicleName } from '../../domain/format.js';
+import { getPartsCost } from '../../domain/service/costs.js';
 import { describeDeletion } from '../../domain/service/descriptions.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useGarage } from '../../hooks/useGarage.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { useRecordsBy } from '../../hooks/useRecordsBy.js';
 import { EntryPhotos } from '../photos/EntryPhotos.js';
+import { EntryHero } from './EntryHero.js';
 import { EntryParts } from './EntryParts.js';
-import { ServiceTypeTile } from './ServiceTypeTile.js';
 
-function EntrySummary({ entry, vehicle }) {
-  const author = useRecord('members', entry.createdBy);
-  return (
-    <RowGroup>
-      <ListRow
-        leading={<ServiceTypeTile type={entry.type} />}
-        title={entry.title}
-        subtitle={joinDetails(
-          SERVICE_TYPE_LABELS[entry.type],
-          getVehicleName(vehicle),
-          `by ${getMemberName(author)}`,
-        )}
-      >
-        <BadgeRow>
-          <PendingBadge id={entry.id} />
-          {entry.isExcludedFromMileage && <Badge label="Earlier odometer" />}
-        </BadgeRow>
-      </ListRow>
-      <ValueRow name="Date" value={formatFullDate(entry.date)} />
-      <ValueRow name="Mileage" value={formatMileage(entry.mileage, vehicle.mileageUnit)} />
-    </RowGroup>
-  );
-}
-
-function EntryCosts({ entry, serviceParts }) {
+function CostBreakdown({ entry, serviceParts }) {
   const { currency } = useGarage().garage;
-  const total = getEntryCost(entry, serviceParts);
-  if (total === '0') return null;
+  if (entry.laborCost === null) return null;
 
-  const costs = { Parts: getPartsCost(serviceParts), Labor: entry.laborCost ?? '0', Total: total };
   return (
-    <Card>
-      <Row justify="space-between" gap={12} shouldWrap>
-        {Object.entries(costs).map(([label, cost]) => (
-          <Column key={label} accessible>
-            <Text variant="label">{label}</Text>
-            <Text variant="figure">{formatMoney(cost, currency)}</Text>
-          </Column>
-        ))}
-      </Row>
-    </Card>
+    <Section title="Cost">
+      <RowGroup>
+        <ValueRow name="Parts" value={formatMoney(getPartsCost(serviceParts), currency)} />
+        <ValueRow name="Labor" value={formatMoney(entry.laborCost, currency)} />
+      </RowGroup>
+    </Section>
   );
 }
 
@@ -142,6 +101,11 @@ export function ServiceEntryScreen({ navigation, route }) {
   const serviceParts = useRecordsBy('serviceParts', 'serviceEntryId', entryId);
   if (!entry) return <RemovedScreen recordName="service entry" />;
 
+  const vehicleName = (
+    <Text variant="bodyStrong" color="onHeader" numberOfLines={1}>
+      {getNumberedVehicleName(vehicle)}
+    </Text>
+  );
   const editButton = canEdit && (
     <IconButton
       icon={faPen}
@@ -151,11 +115,13 @@ export function ServiceEntryScreen({ navigation, route }) {
   );
 
   return (
-    <GarageScreen header={<Header leading="back" title="Service entry" actions={editButton} />}>
+    <GarageScreen
+      header={<Header leading="back" titleControl={vehicleName} actions={editButton} />}
+    >
       <ScrollBody>
-        <EntrySummary entry={entry} vehicle={vehicle} />
-        <EntryCosts entry={entry} serviceParts={serviceParts} />
+        <EntryHero entry={entry} serviceParts={serviceParts} mileageUnit={vehicle.mileageUnit} />
         <EntryParts entry={entry} serviceParts={serviceParts} mileageUnit={vehicle.mileageUnit} />
+        <CostBreakdown entry={entry} serviceParts={serviceParts} />
         <NotesSection notes={entry.notes} />
         <EntryPhotos entry={entry} />
         <CompletedTasks entry={entry} />

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTask, buildVehicle, USER_ID } from '../../../tests/support/builders.js';
+import {
+  buildServiceEntry,
+  buildTask,
+  buildVehicle,
+  USER_ID,
+} from '../../../tests/support/builders.js';
 import { buildOilChangeRecords } from '../../../tests/support/oilChangeRecords.js';
 import { renderVehicleTab } from '../../../tests/support/renderVehicleTab.js';
 import { fillFields, pressButtons, pressControl } from '../../../tests/support/screenControls.js';
@@ -38,6 +43,18 @@ test('"Same as last time" copies the title and parts once, however often it is t
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oil change');
   expect(screen.getByText('$8.95 each · 2 left after this')).toBeOnTheScreen();
+});
+
+test('"Same as last time" for another type replaces the parts that it copied before', async () => {
+  const flush = buildServiceEntry({ vehicleId: vehicle.id, type: 'brakes', title: 'Brake flush' });
+  await openForm({ ...records, serviceEntries: [...records.serviceEntries, flush] });
+  await pressButtons('Same as last time');
+
+  await pressControl('radio', 'Brakes');
+  await pressButtons('Same as last time');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Brake flush');
+  expect(screen.getByText(/^No parts yet/)).toBeOnTheScreen();
 });
 
 test('the total follows quantity and labor', async () => {
@@ -125,6 +142,18 @@ test('"Also completes" completes a ticked task and links it to the entry', async
   await app.expectServerRecords('serviceEntries', [{ title: 'Brake flush' }]);
   const [entry] = app.listServerRecords('serviceEntries');
   await app.expectServerRecords('tasks', [{ serviceEntryId: entry.id, completedBy: USER_ID }]);
+});
+
+test('a failed save keeps the form open and says why', async () => {
+  const app = await openFormWithFilter();
+  ['setItem', 'multiSet'].forEach((method) =>
+    jest.spyOn(app.device.storage, method).mockRejectedValue(new Error('database or disk is full')),
+  );
+
+  await pressButtons('Save');
+
+  expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Edit Oil filter' })).toBeOnTheScreen();
 });
 
 describe('with a second vehicle', () => {

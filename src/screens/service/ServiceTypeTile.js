@@ -16,6 +16,6 @@ const APPEARANCES = {
   other: { icon: faWrench, tone: 'neutral' },
 };
 
-export function ServiceTypeTile({ type }) {
-  return <IconTile {...APPEARANCES[type]} />;
+export function ServiceTypeTile({ type, size }) {
+  return <IconTile {...APPEARANCES[type]} size={size} />;
 }

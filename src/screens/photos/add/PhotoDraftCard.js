@@ -2,7 +2,7 @@ import { faCropSimple } from '@fortawesome/free-solid-svg-icons/faCropSimple';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useController } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../components/cards/Card.js';
 import { TextField } from '../../../components/forms/TextField.js';
@@ -10,14 +10,18 @@ import { Chip } from '../../../components/ui/Chip.js';
 import { Column, Row } from '../../../components/ui/Flex.js';
 import { IconButton } from '../../../components/ui/IconButton.js';
 import { getFitScale } from '../../../domain/photos/geometry.js';
-import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '../../../theme/tokens.js';
+import { useColors } from '../../../hooks/useColors.js';
+import { RADIUS, SCREEN_PADDING } from '../../../theme/tokens.js';
 import { CroppedImage } from '../crop/CroppedImage.js';
 
 // A Card's border and horizontal padding.
 const CARD_INSET = 17;
+const PREVIEW = { minHeight: 52, overflow: 'hidden', borderRadius: RADIUS.field };
+const TOP_RIGHT = { position: 'absolute', top: 4, right: 4 };
 
 /** One photo of the review form, at `index` of its `drafts`. */
 export function PhotoDraftCard({ draft, index, previewHeight, canBeCover, onCrop, onRemove }) {
+  const colors = useColors();
   const { width } = useWindowDimensions();
   const { field: coverField } = useController({ name: 'coverPhotoId' });
   const isCover = coverField.value === draft.photoId;
@@ -26,14 +30,20 @@ export function PhotoDraftCard({ draft, index, previewHeight, canBeCover, onCrop
 
   return (
     <Card role="group" aria-label={label}>
-      <Column align="center">
+      <Column
+        align="center"
+        justify="center"
+        style={[PREVIEW, { backgroundColor: colors.neutralBackground }]}
+      >
         <CroppedImage
           image={draft.image}
           crop={draft.crop}
           scale={getFitScale(draft.crop, bounds)}
           label={label}
-          style={{ borderRadius: RADIUS.field }}
         />
+        <View style={TOP_RIGHT}>
+          <IconButton icon={faTrashCan} label="Remove" size={36} onPress={onRemove} />
+        </View>
       </Column>
       <TextField
         name={`drafts.${index}.caption`}
@@ -52,9 +62,6 @@ export function PhotoDraftCard({ draft, index, previewHeight, canBeCover, onCrop
             onPress={() => coverField.onChange(isCover ? null : draft.photoId)}
           />
         )}
-        <Column flex={1} align="flex-end" style={{ minWidth: MIN_TOUCH_SIZE, marginRight: -12 }}>
-          <IconButton icon={faTrashCan} label="Remove" variant="plain" onPress={onRemove} />
-        </Column>
       </Row>
     </Card>
   );

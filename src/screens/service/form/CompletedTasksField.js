@@ -10,7 +10,7 @@ export function CompletedTasksField({ tasks }) {
   const { field } = useController({ name: 'taskIds' });
   if (tasks.length === 0) return null;
 
-  function renderTask({ id, title }) {
+  function renderTask({ id, title, dueText }) {
     const isChecked = field.value.includes(id);
     const otherIds = field.value.filter((taskId) => taskId !== id);
     return (
@@ -19,7 +19,9 @@ export function CompletedTasksField({ tasks }) {
         role="checkbox"
         aria-checked={isChecked}
         label={title}
+        accessibilityHint={dueText ?? undefined}
         title={title}
+        subtitle={dueText}
         leading={<CheckMark isChecked={isChecked} />}
         onPress={() => field.onChange(isChecked ? otherIds : [...otherIds, id])}
       />

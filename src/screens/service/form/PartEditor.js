@@ -26,7 +26,7 @@ import { useRecord } from '../../../hooks/useRecord.js';
 import { useSheets } from '../../../hooks/useSheets.js';
 import { useValidatedForm } from '../../../hooks/useValidatedForm.js';
 import { useParsedValue, USER_EDIT } from './formValues.js';
-import { MoneyField } from './MoneyField.js';
+import { formatMoneyInput, MoneyField } from './MoneyField.js';
 import { useConfirmPartDeletion } from './useConfirmPartDeletion.js';
 
 const POSITIONS = ['Front', 'Rear', 'Front left', 'Front right', 'Rear left', 'Rear right'];
@@ -35,7 +35,7 @@ function buildFormValues(draft, entry) {
   const mileage = draft.mileage ?? entry.mileage;
   return {
     ...draft,
-    cost: draft.cost ?? '',
+    cost: formatMoneyInput(draft.cost),
     position: draft.position ?? '',
     notes: draft.notes ?? '',
     date: draft.date ?? entry.date,
@@ -53,7 +53,7 @@ function InventoryLinkField({ part }) {
     if (!choice || choice.part.id === part?.id) return;
     setValue('partId', choice.part.id, USER_EDIT);
     setValue('name', choice.part.name, USER_EDIT);
-    if (choice.part.unitCost) setValue('cost', choice.part.unitCost, USER_EDIT);
+    if (choice.part.unitCost) setValue('cost', formatMoneyInput(choice.part.unitCost), USER_EDIT);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { RowGroup } from '../../../components/cards/Card.js';
@@ -25,12 +25,18 @@ function SameAsLastTimeButton() {
   const lastParts = useRecordsBy('serviceParts', 'serviceEntryId', lastEntry?.id);
   const parts = useRecords('parts');
   const { createId, haptics } = useDevice();
+  const [previousCopies, setPreviousCopies] = useState([]);
   if (!lastEntry) return null;
 
   function copyLastEntry() {
     const copies = copyPartDrafts(lastParts, parts, createId);
+    // A second tap, such as after choosing another type, replaces the rows of the first.
+    const ownDrafts = getValues('parts').filter(
+      (draft) => !previousCopies.some(({ id }) => id === draft.id),
+    );
+    setPreviousCopies(copies);
     setValue('title', lastEntry.title, USER_EDIT);
-    setValue('parts', appendMissingDrafts(getValues('parts'), copies), USER_EDIT);
+    setValue('parts', appendMissingDrafts(ownDrafts, copies), USER_EDIT);
     haptics.notifyTick();
   }
 

@@ -12,6 +12,7 @@ import { useDevice } from '../../../hooks/useDevice.js';
 import { useRecord } from '../../../hooks/useRecord.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useRecordsBy } from '../../../hooks/useRecordsBy.js';
+import { formatMoneyInput } from './MoneyField.js';
 
 function buildStoredValues({ entry, parts }) {
   const { vehicleId, type, title, date } = entry;
@@ -21,7 +22,7 @@ function buildStoredValues({ entry, parts }) {
     title,
     date,
     mileage: formatInteger(entry.mileage),
-    laborCost: entry.laborCost ?? '',
+    laborCost: formatMoneyInput(entry.laborCost),
     notes: entry.notes ?? '',
     parts: sortServiceParts(parts).map(convertToPartDraft),
     taskIds: [],
