@@ -12,6 +12,7 @@ import { useChooseVehicle } from '../../components/vehicles/useChooseVehicle.js'
 import { formatInteger } from '../../domain/format.js';
 import { sortMovementsNewestFirst } from '../../domain/inventory/stockHistory.js';
 import { useGarage } from '../../hooks/useGarage.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { useRecordsBy } from '../../hooks/useRecordsBy.js';
 import { useSheets } from '../../hooks/useSheets.js';
@@ -29,6 +30,7 @@ function StockActions({ part }) {
   const { openSheet } = useSheets();
   const { activeVehicles } = useVehicles();
   const chooseVehicle = useChooseVehicle();
+  const isCompact = useIsCompact();
 
   async function logService() {
     const linkedVehicle = activeVehicles.find((vehicle) => vehicle.id === part.vehicleId);
@@ -42,9 +44,9 @@ function StockActions({ part }) {
   }
 
   return (
-    <EqualColumns minWidth={136}>
+    <EqualColumns>
       {activeVehicles.length > 0 && (
-        <Button label="Use on a car" icon={faWrench} onPress={logService} />
+        <Button label="Use on a car" icon={!isCompact && faWrench} onPress={logService} />
       )}
       <Button
         label="Recount"

@@ -53,7 +53,7 @@ function EmptyShoppingList() {
   const hasNeededParts = neededParts.length > 0;
   const message = hasNeededParts
     ? `The garage has ${formatCount(neededParts.length, 'part')} below minimum.`
-    : 'One list for the whole crew: what is needed, ordered and picked up.';
+    : 'One list for the whole crew, from needed to bought.';
 
   return (
     <EmptyState icon={faCartShopping} title="Nothing on the list" message={message}>
