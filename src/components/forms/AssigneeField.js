@@ -1,6 +1,6 @@
 import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
 
-import { useRecords } from '../../hooks/useRecords.js';
+import { useMembers } from '../../hooks/useMembers.js';
 import { Avatar } from '../ui/Avatar.js';
 import { SelectField } from './SelectField.js';
 
@@ -8,9 +8,8 @@ const UNASSIGNED = { value: null, label: 'Anyone', icon: faUserGroup };
 
 /** An optional user id. Viewers cannot be assigned. */
 export function AssigneeField({ name = 'assigneeId', label = 'Assigned to' }) {
-  const memberOptions = useRecords('members')
+  const memberOptions = useMembers()
     .filter((member) => member.role !== 'viewer')
-    .sort((first, second) => first.displayName.localeCompare(second.displayName))
     .map(({ userId, displayName }) => ({
       value: userId,
       label: displayName,

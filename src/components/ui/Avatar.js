@@ -2,20 +2,23 @@ import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 
 import { getInitials } from '../../domain/format.js';
 import { FORMER_MEMBER_NAME } from '../../domain/labels.js';
+import { useMembers } from '../../hooks/useMembers.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { AVATAR_COLORS, LIGHT_COLORS } from '../../theme/colors.js';
 import { Column } from './Flex.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
-function getAvatarColor(name) {
-  const checksum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
-  return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
+/** Colors follow the order of joining, so that teammates differ and every phone agrees. */
+function useAvatarColor(name) {
+  const memberIndex = useMembers().findIndex(({ displayName }) => displayName === name);
+  if (!name) return LIGHT_COLORS.textMuted;
+  return AVATAR_COLORS.at(memberIndex % AVATAR_COLORS.length);
 }
 
 /** Without a `name` it stands for a former member. */
 export function Avatar({ name, size = 28 }) {
-  const backgroundColor = name ? getAvatarColor(name) : LIGHT_COLORS.textMuted;
+  const backgroundColor = useAvatarColor(name);
   const fontSize = Math.round(size * 0.36) + 1;
 
   return (

@@ -1,5 +1,5 @@
 import { formatDay } from '../format.js';
-import { describeChanges } from '../mutations/descriptions.js';
+import { describeChanges, FIELD_LABELS } from '../mutations/descriptions.js';
 
 /** `events`, newest first, as list sections of one local day each. */
 export function groupEventsByDay(events) {
@@ -23,6 +23,15 @@ export function splitSummary({ summary, subject }) {
     subject,
     suffix: summary.slice(index + subject.length),
   };
+}
+
+/** "Year, Notes": the fields that an edit changed. It is empty for any other kind of event. */
+export function describeChangedFields({ action, changes }) {
+  if (action !== 'updated') return '';
+  return changes
+    .map(({ field }) => FIELD_LABELS[field])
+    .filter(Boolean)
+    .join(', ');
 }
 
 function quoteValue({ value }, rawValue) {

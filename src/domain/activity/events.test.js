@@ -1,5 +1,10 @@
 import { createReplica } from '../replica/index.js';
-import { describeOverwrite, groupEventsByDay, splitSummary } from './events.js';
+import {
+  describeChangedFields,
+  describeOverwrite,
+  groupEventsByDay,
+  splitSummary,
+} from './events.js';
 
 const CONTEXT = { actorName: 'Priya', otherEditorName: 'Dana', replica: createReplica() };
 const LOCATION_CHANGE = { field: 'location', oldValue: 'Bin 2', newValue: 'Shelf A' };
@@ -43,4 +48,10 @@ test('an overwritten link shows no id', () => {
   expect(describeOverwrite({ changes, isSuperseded: false }, CONTEXT)).toBe(
     "A later edit replaced Dana's.",
   );
+});
+
+test('an edit lists the fields that it changed, without ids', () => {
+  const changes = [LOCATION_CHANGE, { field: 'vehicleId' }, { field: 'minQty' }];
+
+  expect(describeChangedFields({ action: 'updated', changes })).toBe('Location, Minimum');
 });

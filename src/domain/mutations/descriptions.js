@@ -8,8 +8,8 @@ import {
 } from '../labels.js';
 import { getRecord } from '../replica/index.js';
 
-// The words for Pending Changes. Fields without a label, such as ids, are not shown.
-const FIELD_LABELS = {
+// The words for Pending Changes and the feed. Fields without a label, such as ids, are not shown.
+export const FIELD_LABELS = {
   name: 'Name',
   title: 'Title',
   year: 'Year',

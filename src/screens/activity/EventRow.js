@@ -5,7 +5,11 @@ import { Column, Row } from '../../components/ui/Flex.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { Text } from '../../components/ui/Text.js';
 import { Touchable } from '../../components/ui/Touchable.js';
-import { describeOverwrite, splitSummary } from '../../domain/activity/events.js';
+import {
+  describeChangedFields,
+  describeOverwrite,
+  splitSummary,
+} from '../../domain/activity/events.js';
 import { formatTime, getMemberName, getVehicleName, joinDetails } from '../../domain/format.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { selectView } from '../../store/selectors.js';
@@ -40,7 +44,11 @@ export function EventRow({ event }) {
           {suffix}
         </Text>
         <Text variant="secondary">
-          {joinDetails(vehicle && getVehicleName(vehicle), formatTime(event.at))}
+          {joinDetails(
+            describeChangedFields(event),
+            vehicle && getVehicleName(vehicle),
+            formatTime(event.at),
+          )}
         </Text>
         {event.isOverwrite && <OverwriteNotice event={event} actorName={actorName} />}
       </Column>

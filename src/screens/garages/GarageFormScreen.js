@@ -1,11 +1,26 @@
+import { useWatch } from 'react-hook-form';
+
 import { FormScreen } from '../../components/forms/FormScreen.js';
 import { TextField } from '../../components/forms/TextField.js';
+import { RoleBadge } from '../../components/ui/RoleBadge.js';
 import { garageSchema } from '../../domain/validation/index.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useOfflineReason } from '../../hooks/useOfflineReason.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useValidatedForm } from '../../hooks/useValidatedForm.js';
 import { CurrencyField } from './CurrencyField.js';
+import { GarageCard } from './GarageCard.js';
+
+function GaragePreview() {
+  const name = useWatch({ name: 'name' }).trim() || 'Your garage';
+  return (
+    <GarageCard
+      name={name}
+      details="Vehicles, parts and tasks in one place"
+      badges={<RoleBadge memberRole="admin" />}
+    />
+  );
+}
 
 /** Edits the route's `garage`, or creates one and opens it. */
 export function GarageFormScreen({ navigation, route }) {
@@ -37,6 +52,7 @@ export function GarageFormScreen({ navigation, route }) {
       blockedReason={offlineReason}
       onSave={garage ? updateGarage : createGarage}
     >
+      <GaragePreview />
       <TextField
         name="name"
         label="Garage name"

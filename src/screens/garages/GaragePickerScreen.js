@@ -4,8 +4,6 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faWarehouse } from '@fortawesome/free-solid-svg-icons/faWarehouse';
 import { useNavigation } from '@react-navigation/native';
 
-import { RowGroup } from '../../components/cards/Card.js';
-import { ListRow } from '../../components/cards/ListRow.js';
 import { Header } from '../../components/layout/Header.js';
 import { Screen } from '../../components/layout/Screen.js';
 import { ScrollBody } from '../../components/layout/ScrollBody.js';
@@ -13,12 +11,13 @@ import { SyncBanner } from '../../components/layout/SyncBanner.js';
 import { EmptyState } from '../../components/states/EmptyState.js';
 import { ErrorState } from '../../components/states/ErrorState.js';
 import { ListSkeleton } from '../../components/states/Skeleton.js';
+import { Badge } from '../../components/ui/Badge.js';
 import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
-import { IconTile } from '../../components/ui/IconTile.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { RoleBadge } from '../../components/ui/RoleBadge.js';
 import { TextButton } from '../../components/ui/TextButton.js';
+import { Touchable } from '../../components/ui/Touchable.js';
 import { formatCount, joinDetails } from '../../domain/format.js';
 import { useAccountRefresh } from '../../hooks/useAccountRefresh.js';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
@@ -27,9 +26,10 @@ import { useOfflineReason } from '../../hooks/useOfflineReason.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useToast } from '../../hooks/useToast.js';
+import { GarageCard } from './GarageCard.js';
 import { InvitationCard } from './InvitationCard.js';
 
-function GarageRow({ garage }) {
+function GarageButton({ garage }) {
   const navigation = useNavigation();
   const { account } = useRuntime();
   const { runAction } = useExclusiveAction();
@@ -37,23 +37,25 @@ function GarageRow({ garage }) {
   const openGarage = () => (isOpen ? navigation.goBack() : account.openGarage(garage.id));
 
   return (
-    <ListRow
-      title={garage.name}
-      subtitle={joinDetails(
-        formatCount(garage.vehicleCount, 'vehicle'),
-        formatCount(garage.memberCount, 'member'),
-      )}
-      leading={
-        <IconTile icon={isOpen ? faCheck : faWarehouse} tone={isOpen ? 'warning' : 'neutral'} />
-      }
-      trailing={<RoleBadge memberRole={garage.role} />}
-      accessibilityState={{ selected: isOpen }}
-      onPress={() => runAction(openGarage)}
-    />
+    <Touchable onPress={() => runAction(openGarage)}>
+      <GarageCard
+        name={garage.name}
+        details={joinDetails(
+          formatCount(garage.vehicleCount, 'vehicle'),
+          formatCount(garage.memberCount, 'member'),
+        )}
+        badges={
+          <>
+            <RoleBadge memberRole={garage.role} />
+            {isOpen && <Badge label="Open now" icon={faCheck} tone="warning" />}
+          </>
+        }
+      />
+    </Touchable>
   );
 }
 
-function PickerActions() {
+function PickerActions({ variant }) {
   const navigation = useNavigation();
   const { account } = useRuntime();
   const { runAction } = useExclusiveAction();
@@ -70,6 +72,7 @@ function PickerActions() {
       <Notice message={offlineReason} />
       <Button
         label="Create garage"
+        variant={variant}
         icon={faPlus}
         isDisabled={Boolean(offlineReason)}
         onPress={() => navigation.navigate('GarageForm')}
@@ -91,14 +94,10 @@ function GarageList({ onRetry }) {
         {invites.map((invite) => (
           <InvitationCard key={invite.id} invite={invite} />
         ))}
-        {garages.length > 0 && (
-          <RowGroup>
-            {garages.map((garage) => (
-              <GarageRow key={garage.id} garage={garage} />
-            ))}
-          </RowGroup>
-        )}
-        <PickerActions />
+        {garages.map((garage) => (
+          <GarageButton key={garage.id} garage={garage} />
+        ))}
+        <PickerActions variant="secondary" />
       </ScrollBody>
     );
   }

@@ -48,11 +48,15 @@ function TaskPartRow({ partId, quantity, plannedTask }) {
   const navigation = useNavigation();
   const part = useRecord('parts', partId);
   const allocation = plannedTask?.allocations.find((candidate) => candidate.part.id === partId);
+  const isOnShoppingList = allocation?.purchaseQuantity === '0' && allocation.shortage !== '0';
 
   return (
     <ListRow
       title={`${part.name} × ${formatQuantity(quantity)}`}
-      subtitle={joinDetails(`${formatQuantity(part.qtyOnHand)} on hand`, part.location)}
+      subtitle={joinDetails(
+        `${formatQuantity(part.qtyOnHand)} on hand`,
+        isOnShoppingList ? 'On the shopping list' : part.location,
+      )}
       trailing={allocation && <ShortageBadge shortage={allocation.shortage} />}
       onPress={() => navigation.navigate('Part', { partId })}
     />

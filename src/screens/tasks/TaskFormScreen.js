@@ -45,10 +45,10 @@ function ScheduleFields() {
           label="Repeat every"
           kind="integer"
           suffix="months"
-          placeholder="Never"
+          placeholder="–"
         />
         {vehicle && (
-          <TextField name="repeatMileage" label="Or every" placeholder="Never" {...mileageProps} />
+          <TextField name="repeatMileage" label="Or every" placeholder="–" {...mileageProps} />
         )}
       </EqualColumns>
     </Section>

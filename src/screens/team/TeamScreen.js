@@ -2,7 +2,7 @@ import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 
 import { ActionRow } from '../../components/cards/ActionRow.js';
 import { RowGroup } from '../../components/cards/Card.js';
-import { ListRow } from '../../components/cards/ListRow.js';
+import { Chevron, ListRow } from '../../components/cards/ListRow.js';
 import { Footer } from '../../components/layout/Footer.js';
 import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { Header } from '../../components/layout/Header.js';
@@ -13,10 +13,9 @@ import { DelayedSpinner } from '../../components/ui/DelayedSpinner.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { RoleBadge } from '../../components/ui/RoleBadge.js';
 import { Section } from '../../components/ui/Section.js';
-import { compareStrings } from '../../domain/compareStrings.js';
 import { useGarage } from '../../hooks/useGarage.js';
+import { useMembers } from '../../hooks/useMembers.js';
 import { useOfflineReason } from '../../hooks/useOfflineReason.js';
-import { useRecords } from '../../hooks/useRecords.js';
 import { useSession } from '../../hooks/useSession.js';
 import { PendingInvites } from './PendingInvites.js';
 import { ROLE_OPTIONS } from './roleOptions.js';
@@ -34,6 +33,7 @@ function MemberRow({ member, canManage }) {
       trailing={
         <DelayedSpinner isBusy={isBusy}>
           <RoleBadge memberRole={member.role} />
+          {canManage && <Chevron />}
         </DelayedSpinner>
       }
       onPress={canManage ? openMenu : undefined}
@@ -43,9 +43,7 @@ function MemberRow({ member, canManage }) {
 
 export function TeamScreen({ navigation }) {
   const { garage, isAdmin } = useGarage();
-  const members = [...useRecords('members')].sort((left, right) =>
-    compareStrings(left.joinedAt, right.joinedAt),
-  );
+  const members = useMembers();
   const offlineReason = useOfflineReason('Managing the team');
   const canManage = isAdmin && !offlineReason;
 

@@ -5,7 +5,7 @@ import { faWrench } from '@fortawesome/free-solid-svg-icons/faWrench';
 import { ROLE_LABELS } from '../../domain/labels.js';
 
 export const ROLE_OPTIONS = [
-  { value: 'viewer', description: 'Sees and exports everything, changes nothing', icon: faEye },
+  { value: 'viewer', description: 'Sees and exports, but cannot edit', icon: faEye },
   {
     value: 'editor',
     description: 'Adds and edits vehicles, service, parts, tasks and shopping',
