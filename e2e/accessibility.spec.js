@@ -6,6 +6,9 @@ import { waitForStableLayout } from './support/waitForStableLayout.js';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
+// A phone detaches an inactive tab. The preview leaves it in the page, behind the active one.
+const INACTIVE_TAB_SELECTOR = '[aria-hidden="true"][style*="z-index: -1"]';
+
 const test = baseTest.extend({
   prepareScenario: [({ server }, use) => use(createScenarioFactory(server)), { scope: 'worker' }],
 });
@@ -14,6 +17,7 @@ async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     // The preview has no frames, and this mode avoids opening a second page for each analysis.
     .setLegacyMode()
+    .exclude(INACTIVE_TAB_SELECTOR)
     .options({ resultTypes: ['violations'] })
     // This rule concerns scrolling with a desktop keyboard; a phone's scroll views need no focus.
     .disableRules(['scrollable-region-focusable'])

@@ -13,7 +13,7 @@ import { TextButton } from '../ui/TextButton.js';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-const TAB_BAR_CLEARANCE = 88;
+const TAB_BAR_CLEARANCE = 78;
 
 const Frame = styled.View`
   position: absolute;
