@@ -11,7 +11,7 @@ export function useDiscardGuard(form) {
 
   usePreventRemove(isDirty, async ({ data }) => {
     const canLeave =
-      form.hasStartedSaving() ||
+      form.canLeaveWithoutAsking() ||
       (await confirmAction({
         title: 'Discard changes?',
         message: 'What you typed here has not been saved.',

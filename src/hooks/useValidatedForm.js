@@ -10,9 +10,8 @@ import { useDevice } from './useDevice.js';
  * - `save(onValid)` validates, then awaits onValid(schemaOutput). A rejection becomes `saveError`,
  *   worded by `messagesByCode` where the usual message does not fit the form.
  *   After a success, further calls do nothing, so a second tap cannot create a second record.
- * - `restart(values)` resets the form and allows another save.
  * - `abandon(leave)` calls `leave`, which may leave the screen without "Discard changes?".
- * - `hasStartedSaving()` tells whether leaving the form would lose nothing.
+ * - `canLeaveWithoutAsking()` is true during and after a save, and after `abandon`.
  */
 export function useValidatedForm({ schema, defaultValues, messagesByCode = {} }) {
   const form = useForm({ defaultValues, resolver: valibotResolver(schema) });
@@ -39,11 +38,6 @@ export function useValidatedForm({ schema, defaultValues, messagesByCode = {} })
     }
   }
 
-  function restart(values) {
-    form.reset(values);
-    unlockForm();
-  }
-
   function abandon(leave) {
     isLockedRef.current = true;
     return leave();
@@ -53,8 +47,7 @@ export function useValidatedForm({ schema, defaultValues, messagesByCode = {} })
     ...form,
     save,
     saveError,
-    restart,
     abandon,
-    hasStartedSaving: () => isLockedRef.current,
+    canLeaveWithoutAsking: () => isLockedRef.current,
   };
 }

@@ -202,3 +202,14 @@ test('keeps what was typed when a teammate deletes the vehicle', async () => {
   expect(await screen.findByText(/A teammate deleted this/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oil change');
 });
+
+test('"Save and add another" does not carry an edited part into the next entry', async () => {
+  await openFormWithFilter();
+  await pressButtons('Edit Oil filter');
+  await fillFields({ Quantity: '2' });
+  await pressButtons('Done');
+
+  await pressButtons('Save and add another');
+
+  expect(await screen.findByText(/^No parts yet/)).toBeOnTheScreen();
+});
