@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
-import { selectPendingRecordIds } from '../store/selectors.js';
+import { selectIsRecordPending } from '../store/selectors.js';
 
 /** Whether the record has a change that the server has not acknowledged. */
 export function useIsPending(recordId) {
-  return useSelector((state) => selectPendingRecordIds(state).has(recordId));
+  return useSelector((state) => selectIsRecordPending(state, recordId));
 }

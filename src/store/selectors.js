@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { getAffectedIds } from '../domain/mutations/index.js';
-import { getRecord } from '../domain/replica/index.js';
+import { getRecord, listRecordsBy } from '../domain/replica/index.js';
 import { canEdit, isAdmin } from '../domain/roles.js';
 import { EMPTY_FEED } from './feedsSlice.js';
 import { EMPTY_GARAGE_DATA } from './garageData.js';
@@ -61,6 +61,26 @@ export const selectPendingRecordIds = createSelector(
   [selectPendingEntries],
   (entries) => new Set(entries.flatMap(({ mutation }) => getMemoizedAffectedIds(mutation))),
 );
+
+/** Collections whose records a mutation of another record can change, as a service changes stock. */
+const SIDE_EFFECT_COLLECTIONS = ['vehicles', 'parts', 'stockMovements', 'serviceParts', 'tasks'];
+
+function hasPredictedSideEffect({ view, replica }, recordId) {
+  const listEntryParts = (source) =>
+    listRecordsBy(source, 'serviceParts', 'serviceEntryId', recordId);
+  const differsIn = (collection) =>
+    getRecord(view, collection, recordId) !== getRecord(replica, collection, recordId);
+  return (
+    SIDE_EFFECT_COLLECTIONS.some(differsIn) || listEntryParts(view) !== listEntryParts(replica)
+  );
+}
+
+/** Whether a pending mutation changes the record, as its target or as a side effect. */
+export function selectIsRecordPending(state, recordId) {
+  const targetIds = selectPendingRecordIds(state);
+  if (targetIds.size === 0) return false;
+  return targetIds.has(recordId) || hasPredictedSideEffect(selectGarageData(state), recordId);
+}
 
 export const selectLastSyncedAt = (state) =>
   state.account.lastSyncedAt[selectOpenGarageId(state)] ?? null;

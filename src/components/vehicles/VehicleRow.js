@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { getVehicleDescription, getVehicleName } from '../../domain/format.js';
 import { Chevron, ListRow } from '../cards/ListRow.js';
+import { PendingBadgeRow } from '../ui/PendingBadge.js';
 import { VehicleThumbnail } from './VehicleImage.js';
 
 /** A row that opens the vehicle. */
@@ -14,6 +15,8 @@ export function VehicleRow({ vehicle }) {
       leading={<VehicleThumbnail vehicle={vehicle} />}
       trailing={<Chevron />}
       onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}
-    />
+    >
+      <PendingBadgeRow id={vehicle.id} />
+    </ListRow>
   );
 }

@@ -7,11 +7,10 @@ import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { GroupedList } from '../../components/layout/GroupedList.js';
 import { Header } from '../../components/layout/Header.js';
 import { EmptyState } from '../../components/states/EmptyState.js';
-import { BadgeRow } from '../../components/ui/Badge.js';
 import { Button } from '../../components/ui/Button.js';
 import { Chip } from '../../components/ui/Chip.js';
 import { IconTile } from '../../components/ui/IconTile.js';
-import { PendingBadge } from '../../components/ui/PendingBadge.js';
+import { PendingBadgeRow } from '../../components/ui/PendingBadge.js';
 import { groupRuns } from '../../domain/checklists/runs.js';
 import { sortTemplates } from '../../domain/checklists/templates.js';
 import { formatCount } from '../../domain/format.js';
@@ -45,9 +44,7 @@ function TemplateRow({ template }) {
         trailing={!canEdit && <Chevron />}
         onPress={() => navigation.navigate('ChecklistTemplate', { templateId: template.id })}
       >
-        <BadgeRow>
-          <PendingBadge id={template.id} />
-        </BadgeRow>
+        <PendingBadgeRow id={template.id} />
       </ListRow>
     </RowWithControls>
   );

@@ -3,10 +3,9 @@ import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { useNavigation } from '@react-navigation/native';
 
 import { Chevron, ListRow } from '../../components/cards/ListRow.js';
-import { BadgeRow } from '../../components/ui/Badge.js';
 import { Column } from '../../components/ui/Flex.js';
 import { IconTile } from '../../components/ui/IconTile.js';
-import { PendingBadge } from '../../components/ui/PendingBadge.js';
+import { PendingBadgeRow } from '../../components/ui/PendingBadge.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { countDoneSteps } from '../../domain/checklists/runs.js';
 import {
@@ -45,9 +44,7 @@ export function RunRow({ run, isVehicleHidden = false }) {
           <ProgressBar label="Steps done" fraction={doneCount / stepCount} color="link" />
         </Column>
       )}
-      <BadgeRow>
-        <PendingBadge id={run.id} />
-      </BadgeRow>
+      <PendingBadgeRow id={run.id} />
     </ListRow>
   );
 }

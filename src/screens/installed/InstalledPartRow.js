@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Chevron } from '../../components/cards/ListRow.js';
-import { BadgeRow } from '../../components/ui/Badge.js';
 import { Column, Row } from '../../components/ui/Flex.js';
-import { PendingBadge } from '../../components/ui/PendingBadge.js';
+import { PendingBadgeRow } from '../../components/ui/PendingBadge.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { Text } from '../../components/ui/Text.js';
 import { Touchable } from '../../components/ui/Touchable.js';
@@ -39,9 +38,7 @@ export function InstalledPartRow({ item, mileageUnit }) {
           </Text>
           <Text variant="secondary">{describeFitting(servicePart, mileageUnit)}</Text>
           {!isInstalled && <Text variant="secondary">{describeRemoval(item, mileageUnit)}</Text>}
-          <BadgeRow>
-            <PendingBadge id={servicePart.id} />
-          </BadgeRow>
+          <PendingBadgeRow id={servicePart.id} />
         </Column>
         <Chevron />
       </Row>

@@ -9,6 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '../../components/cards/ListRow.js';
 import { IconTile } from '../../components/ui/IconTile.js';
+import { PendingBadgeRow } from '../../components/ui/PendingBadge.js';
 import { Text } from '../../components/ui/Text.js';
 import {
   formatDate,
@@ -55,6 +56,8 @@ export function MovementRow({ movement }) {
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={<Text variant="figure">{formatAmount(movement)}</Text>}
       onPress={entry && (() => navigation.navigate('ServiceEntry', { entryId: entry.id }))}
-    />
+    >
+      <PendingBadgeRow id={movement.id} />
+    </ListRow>
   );
 }

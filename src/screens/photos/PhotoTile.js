@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { BadgeRow } from '../../components/ui/Badge.js';
 import { Column } from '../../components/ui/Flex.js';
 import { Icon } from '../../components/ui/Icon.js';
-import { PendingBadge } from '../../components/ui/PendingBadge.js';
+import { PendingBadgeRow } from '../../components/ui/PendingBadge.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { Touchable } from '../../components/ui/Touchable.js';
 import { describePhoto } from '../../domain/photos/albums.js';
@@ -23,11 +23,7 @@ const OVERLAY = [
 function UploadStatus({ photoId }) {
   const progress = useUploadProgress(photoId);
   if (progress === null) {
-    return (
-      <BadgeRow>
-        <PendingBadge id={photoId} />
-      </BadgeRow>
-    );
+    return <PendingBadgeRow id={photoId} />;
   }
   return (
     <Column style={{ paddingBottom: 4 }}>
