@@ -27,7 +27,8 @@ function useCreateActions() {
 
   async function updateMileage() {
     const vehicleId = await chooseVehicle();
-    if (vehicleId) await openSheet(MileageSheet, { vehicleId });
+    const vehicle = activeVehicles.find(({ id }) => id === vehicleId);
+    if (vehicle) await openSheet(MileageSheet, { vehicle });
   }
 
   async function addPhoto() {

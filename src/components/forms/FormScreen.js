@@ -4,7 +4,6 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useGarage } from '../../hooks/useGarage.js';
 import { SCREEN_PADDING } from '../../theme/tokens.js';
 import { Footer } from '../layout/Footer.js';
 import { Header } from '../layout/Header.js';
@@ -65,16 +64,4 @@ export function FormScreen({
       </Screen>
     </FormProvider>
   );
-}
-
-function getBlockedReason({ isRemoved, canEdit }) {
-  if (isRemoved) return 'A teammate deleted this. What you typed is still here to copy.';
-  return canEdit ? null : 'You are now a Viewer in this garage, so this cannot be saved.';
-}
-
-/** A FormScreen for a garage record, which only an Editor can save, and only while it exists. */
-export function RecordFormScreen({ isRemoved, blockedReason, ...formScreenProps }) {
-  const { canEdit } = useGarage();
-  const reason = getBlockedReason({ isRemoved, canEdit }) ?? blockedReason;
-  return <FormScreen blockedReason={reason} {...formScreenProps} />;
 }

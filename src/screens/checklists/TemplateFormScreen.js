@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
 import { EditableList } from '../../components/forms/EditableList.js';
-import { RecordFormScreen } from '../../components/forms/FormScreen.js';
+import { RecordFormScreen } from '../../components/forms/RecordFormScreen.js';
 import { Input } from '../../components/forms/Input.js';
 import { TextField } from '../../components/forms/TextField.js';
 import { SheetBody } from '../../components/sheets/SheetBody.js';

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { RowGroup } from '../../components/cards/Card.js';
 import { Field } from '../../components/forms/Field.js';
-import { RecordFormScreen } from '../../components/forms/FormScreen.js';
+import { RecordFormScreen } from '../../components/forms/RecordFormScreen.js';
 import { SelectField } from '../../components/forms/SelectField.js';
 import { SwitchField } from '../../components/forms/SwitchField.js';
 import { TextField } from '../../components/forms/TextField.js';

@@ -47,6 +47,7 @@ export function ServiceFormScreen({ route }) {
   const { original: initialVehicle } = useEditedRecord('vehicles', initialVehicleId);
 
   if (params.entryId && !entry) return <RemovedScreen recordName="service entry" />;
+  if (params.vehicleId && !initialVehicle) return <RemovedScreen recordName="vehicle" />;
   if (!initialVehicle) return <NoVehicleScreen />;
 
   return (

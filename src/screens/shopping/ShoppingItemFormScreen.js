@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { AssigneeField } from '../../components/forms/AssigneeField.js';
 import { ChipField } from '../../components/forms/ChipField.js';
 import { Field } from '../../components/forms/Field.js';
-import { RecordFormScreen } from '../../components/forms/FormScreen.js';
+import { RecordFormScreen } from '../../components/forms/RecordFormScreen.js';
 import { SelectBox } from '../../components/forms/SelectBox.js';
 import { TextField } from '../../components/forms/TextField.js';
 import { PartPickerSheet } from '../../components/sheets/PartPickerSheet.js';

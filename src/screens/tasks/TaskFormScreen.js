@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { AssigneeField } from '../../components/forms/AssigneeField.js';
 import { ChipField } from '../../components/forms/ChipField.js';
 import { DateField } from '../../components/forms/DateField.js';
-import { RecordFormScreen } from '../../components/forms/FormScreen.js';
+import { RecordFormScreen } from '../../components/forms/RecordFormScreen.js';
 import { TextField } from '../../components/forms/TextField.js';
 import { VehicleField } from '../../components/forms/VehicleField.js';
 import { EqualColumns } from '../../components/ui/EqualColumns.js';

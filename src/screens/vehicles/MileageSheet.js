@@ -3,19 +3,20 @@ import { TextField } from '../../components/forms/TextField.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { formatInteger, formatMileage, getVehicleName } from '../../domain/format.js';
 import { mileageSchema } from '../../domain/validation/index.js';
-import { useEditedRecord } from '../../hooks/useEditedRecord.js';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason.js';
+import { useRecord } from '../../hooks/useRecord.js';
 import { useSubmit } from '../../hooks/useSubmit.js';
 import { useValidatedForm } from '../../hooks/useValidatedForm.js';
 import { useMileageChange } from './useMileageChange.js';
 
-export function MileageSheet({ vehicleId, onClose }) {
-  const { original: vehicle } = useEditedRecord('vehicles', vehicleId);
+export function MileageSheet({ vehicle, onClose }) {
   const submit = useSubmit();
+  const blockedReason = useReadOnlyReason(!useRecord('vehicles', vehicle.id));
   const form = useValidatedForm({
     schema: mileageSchema,
     defaultValues: { mileage: formatInteger(vehicle.mileage) },
   });
-  const { warning, buildMutation } = useMileageChange(form, vehicleId);
+  const { warning, buildMutation } = useMileageChange(form, vehicle.id);
 
   async function saveMileage({ mileage }) {
     // An unchanged reading may come from a service entry, and must not outlast that entry.
@@ -28,6 +29,7 @@ export function MileageSheet({ vehicleId, onClose }) {
       title="Update mileage"
       message={`${getVehicleName(vehicle)} is at ${formatMileage(vehicle.mileage, vehicle.mileageUnit)}.`}
       form={form}
+      blockedReason={blockedReason}
       onSave={saveMileage}
     >
       <TextField
@@ -35,7 +37,7 @@ export function MileageSheet({ vehicleId, onClose }) {
         label="Mileage"
         kind="integer"
         suffix={vehicle.mileageUnit}
-        onSubmitEditing={() => form.save(saveMileage)}
+        onSubmitEditing={blockedReason ? undefined : () => form.save(saveMileage)}
       />
       <Notice message={warning} />
     </FormSheet>

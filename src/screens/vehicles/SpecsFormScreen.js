@@ -1,4 +1,4 @@
-import { RecordFormScreen } from '../../components/forms/FormScreen.js';
+import { RecordFormScreen } from '../../components/forms/RecordFormScreen.js';
 import { buildUpdatePayload } from '../../domain/mutations/index.js';
 import { specsSchema } from '../../domain/validation/index.js';
 import { useEditedRecord } from '../../hooks/useEditedRecord.js';

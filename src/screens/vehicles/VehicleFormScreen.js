@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { intersect } from 'valibot';
 
 import { ChipField } from '../../components/forms/ChipField.js';
-import { RecordFormScreen } from '../../components/forms/FormScreen.js';
+import { RecordFormScreen } from '../../components/forms/RecordFormScreen.js';
 import { SelectField } from '../../components/forms/SelectField.js';
 import { TextField } from '../../components/forms/TextField.js';
 import { EqualColumns } from '../../components/ui/EqualColumns.js';

@@ -21,7 +21,7 @@ function UpdateMileageButton({ vehicle }) {
   return (
     <Touchable
       label={`Update mileage: ${formatMileage(vehicle.mileage, vehicle.mileageUnit)}`}
-      onPress={() => openSheet(MileageSheet, { vehicleId: vehicle.id })}
+      onPress={() => openSheet(MileageSheet, { vehicle })}
       style={{ alignItems: 'flex-end' }}
     >
       <MileageFigure vehicle={vehicle} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { RecordFormScreen } from '../../../components/forms/FormScreen.js';
+import { RecordFormScreen } from '../../../components/forms/RecordFormScreen.js';
 import { formatCount } from '../../../domain/format.js';
 import { useRecord } from '../../../hooks/useRecord.js';
 import { useReturnedParam } from '../../../hooks/useReturnedParam.js';

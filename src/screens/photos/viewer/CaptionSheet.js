@@ -2,11 +2,14 @@ import { FormSheet } from '../../../components/forms/FormSheet.js';
 import { TextField } from '../../../components/forms/TextField.js';
 import { buildUpdatePayload } from '../../../domain/mutations/index.js';
 import { photoSchema } from '../../../domain/validation/index.js';
+import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason.js';
+import { useRecord } from '../../../hooks/useRecord.js';
 import { useSubmit } from '../../../hooks/useSubmit.js';
 import { useValidatedForm } from '../../../hooks/useValidatedForm.js';
 
 export function CaptionSheet({ title, photo, onClose }) {
   const submit = useSubmit();
+  const blockedReason = useReadOnlyReason(!useRecord('photos', photo.id));
   const form = useValidatedForm({
     schema: photoSchema,
     defaultValues: { caption: photo.caption ?? '' },
@@ -19,12 +22,12 @@ export function CaptionSheet({ title, photo, onClose }) {
   }
 
   return (
-    <FormSheet title={title} form={form} onSave={saveCaption}>
+    <FormSheet title={title} form={form} blockedReason={blockedReason} onSave={saveCaption}>
       <TextField
         name="caption"
         label="Caption"
         placeholder="Optional"
-        onSubmitEditing={() => form.save(saveCaption)}
+        onSubmitEditing={blockedReason ? undefined : () => form.save(saveCaption)}
       />
     </FormSheet>
   );

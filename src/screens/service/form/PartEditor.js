@@ -5,7 +5,7 @@ import { ActionRow } from '../../../components/cards/ActionRow.js';
 import { RowGroup } from '../../../components/cards/Card.js';
 import { DateField } from '../../../components/forms/DateField.js';
 import { Field } from '../../../components/forms/Field.js';
-import { RecordFormScreen } from '../../../components/forms/FormScreen.js';
+import { RecordFormScreen } from '../../../components/forms/RecordFormScreen.js';
 import { SelectBox } from '../../../components/forms/SelectBox.js';
 import { SwitchField } from '../../../components/forms/SwitchField.js';
 import { TextField } from '../../../components/forms/TextField.js';

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 import { ChipField } from '../../../components/forms/ChipField.js';
 import { DateField } from '../../../components/forms/DateField.js';
-import { RecordFormScreen } from '../../../components/forms/FormScreen.js';
+import { RecordFormScreen } from '../../../components/forms/RecordFormScreen.js';
 import { SaveButton } from '../../../components/forms/SaveButton.js';
 import { TextField } from '../../../components/forms/TextField.js';
 import { EqualColumns } from '../../../components/ui/EqualColumns.js';
