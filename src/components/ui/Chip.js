@@ -50,6 +50,19 @@ export function Chip({ label, icon, variant = 'header', isSelected, hasMenu, ...
   );
 }
 
+/** A radio chip for each of `options` ({ value, label }), to be placed in a row. */
+export function OptionChips({ options, selectedValue, variant, onSelect }) {
+  return options.map(({ value, label }) => (
+    <Chip
+      key={value}
+      label={label}
+      variant={variant}
+      isSelected={value === selectedValue}
+      onPress={() => onSelect(value)}
+    />
+  ));
+}
+
 /** One line of chips that scrolls to the screen's edges. */
 export function ChipRow({ ref, children }) {
   return (

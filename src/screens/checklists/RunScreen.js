@@ -1,4 +1,3 @@
-import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 
 import { ListRow } from '../../components/cards/ListRow.js';
@@ -11,7 +10,7 @@ import { MemberAvatar } from '../../components/ui/Avatar.js';
 import { Button } from '../../components/ui/Button.js';
 import { CheckMark } from '../../components/ui/Checkbox.js';
 import { Row } from '../../components/ui/Flex.js';
-import { IconButton } from '../../components/ui/IconButton.js';
+import { MenuButton } from '../../components/ui/MenuButton.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import { Text } from '../../components/ui/Text.js';
@@ -25,7 +24,6 @@ import {
 } from '../../domain/format.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useGarage } from '../../hooks/useGarage.js';
-import { useMenu } from '../../hooks/useMenu.js';
 import { useQuickSubmit } from '../../hooks/useQuickSubmit.js';
 import { useRecord } from '../../hooks/useRecord.js';
 
@@ -63,7 +61,6 @@ function StepRow({ runId, step }) {
 }
 
 function RunMenuButton({ run }) {
-  const openMenu = useMenu();
   const deleteRecord = useConfirmedDelete();
 
   function deleteRun() {
@@ -79,13 +76,7 @@ function RunMenuButton({ run }) {
   const actions = [
     { label: 'Delete run', icon: faTrashCan, isDestructive: true, onPress: deleteRun },
   ];
-  return (
-    <IconButton
-      icon={faEllipsis}
-      label="More"
-      onPress={() => openMenu({ title: run.name, actions })}
-    />
-  );
+  return <MenuButton title={run.name} actions={actions} />;
 }
 
 function RunHeader({ run }) {

@@ -1,5 +1,4 @@
 import { faClone } from '@fortawesome/free-solid-svg-icons/faClone';
-import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
@@ -13,18 +12,17 @@ import { Header } from '../../components/layout/Header.js';
 import { RemovedScreen } from '../../components/states/RemovedScreen.js';
 import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
+import { MenuButton } from '../../components/ui/MenuButton.js';
 import { Text } from '../../components/ui/Text.js';
 import { getCopyName } from '../../domain/checklists/templates.js';
 import { formatCount } from '../../domain/format.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useGarage } from '../../hooks/useGarage.js';
-import { useMenu } from '../../hooks/useMenu.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { useStartChecklist } from './useStartChecklist.js';
 
 function AdminButtons({ template: { id, name, items } }) {
   const navigation = useNavigation();
-  const openMenu = useMenu();
   const deleteRecord = useConfirmedDelete();
   const openForm = (params) => navigation.navigate('ChecklistTemplateForm', params);
 
@@ -54,11 +52,7 @@ function AdminButtons({ template: { id, name, items } }) {
         label="Edit checklist"
         onPress={() => openForm({ templateId: id })}
       />
-      <IconButton
-        icon={faEllipsis}
-        label="More"
-        onPress={() => openMenu({ title: name, actions })}
-      />
+      <MenuButton title={name} actions={actions} />
     </>
   );
 }

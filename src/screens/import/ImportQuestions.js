@@ -1,4 +1,4 @@
-import { Chip } from '../../components/ui/Chip.js';
+import { OptionChips } from '../../components/ui/Chip.js';
 import { Row } from '../../components/ui/Flex.js';
 import { Section } from '../../components/ui/Section.js';
 import { countRows } from '../../domain/import/importPlan.js';
@@ -17,15 +17,12 @@ function Question({ prompt, options, answer, onAnswer }) {
         shouldWrap
         style={{ columnGap: 8, marginVertical: -4 }}
       >
-        {options.map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            variant="surface"
-            isSelected={value === answer}
-            onPress={() => onAnswer(value)}
-          />
-        ))}
+        <OptionChips
+          options={options}
+          selectedValue={answer}
+          variant="surface"
+          onSelect={onAnswer}
+        />
       </Row>
     </Section>
   );

@@ -9,7 +9,7 @@ import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { GroupedList } from '../../components/layout/GroupedList.js';
 import { EmptyState } from '../../components/states/EmptyState.js';
 import { Button } from '../../components/ui/Button.js';
-import { Chip, ChipRow } from '../../components/ui/Chip.js';
+import { ChipRow, OptionChips } from '../../components/ui/Chip.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { VehicleHeader } from '../../components/vehicles/VehicleHeader.js';
 import { listInstalledParts, selectInstalledView } from '../../domain/service/installedParts.js';
@@ -44,6 +44,8 @@ const VIEWS = {
     },
   },
 };
+
+const VIEW_OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({ value, label }));
 
 function buildSections(items, view) {
   const { wornItems, otherItems } = selectInstalledView(items, view);
@@ -82,14 +84,7 @@ export function InstalledTab({ vehicle }) {
       actions={canEdit && <IconButton icon={faPlus} label="Add installed part" onPress={addPart} />}
     >
       <ChipRow>
-        {Object.entries(VIEWS).map(([value, { label }]) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={value === view}
-            onPress={() => setView(value)}
-          />
-        ))}
+        <OptionChips options={VIEW_OPTIONS} selectedValue={view} onSelect={setView} />
       </ChipRow>
     </VehicleHeader>
   );

@@ -1,5 +1,4 @@
 import { faCartPlus } from '@fortawesome/free-solid-svg-icons/faCartPlus';
-import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
@@ -9,6 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Header } from '../../components/layout/Header.js';
 import { Column, Row } from '../../components/ui/Flex.js';
 import { IconButton } from '../../components/ui/IconButton.js';
+import { MenuButton } from '../../components/ui/MenuButton.js';
 import { Text } from '../../components/ui/Text.js';
 import { formatQuantity, formatUnitCost, joinDetails } from '../../domain/format.js';
 import { getDecrementDelta } from '../../domain/inventory/stockHistory.js';
@@ -17,7 +17,6 @@ import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useGarage } from '../../hooks/useGarage.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
-import { useMenu } from '../../hooks/useMenu.js';
 import { useQuickSubmit } from '../../hooks/useQuickSubmit.js';
 import { SupplyBadges } from './SupplyBadges.js';
 
@@ -27,7 +26,6 @@ const MAX_LARGE_FIGURE_LENGTH = 4;
 
 function PartActions({ part }) {
   const { navigate } = useNavigation();
-  const openMenu = useMenu();
   const deleteRecord = useConfirmedDelete();
 
   function deletePart() {
@@ -54,11 +52,7 @@ function PartActions({ part }) {
         label="Edit part"
         onPress={() => navigate('PartForm', { partId: part.id })}
       />
-      <IconButton
-        icon={faEllipsis}
-        label="More actions"
-        onPress={() => openMenu({ title: part.name, actions })}
-      />
+      <MenuButton label="More actions" title={part.name} actions={actions} />
     </>
   );
 }

@@ -1,39 +1,23 @@
 import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { faWarehouse } from '@fortawesome/free-solid-svg-icons/faWarehouse';
 import { useNavigation } from '@react-navigation/native';
 
 import { Header } from '../../components/layout/Header.js';
 import { SearchInput } from '../../components/layout/HeaderInput.js';
-import { Chip, ChipRow } from '../../components/ui/Chip.js';
+import { Chip, ChipRow, OptionChips } from '../../components/ui/Chip.js';
 import { IconButton } from '../../components/ui/IconButton.js';
-import { useChooseVehicle } from '../../components/vehicles/useChooseVehicle.js';
-import { formatInteger, getVehicleName } from '../../domain/format.js';
+import { VehicleFilterChip } from '../../components/vehicles/VehicleFilterChip.js';
+import { formatInteger } from '../../domain/format.js';
 import { listOptions } from '../../domain/labels.js';
 import { useGarage } from '../../hooks/useGarage.js';
 import { useSheets } from '../../hooks/useSheets.js';
-import { useVehicles } from '../../hooks/useVehicles.js';
 
 export const STOCK_FILTER_LABELS = { all: 'All', inStock: 'In stock', needed: 'Needed' };
 const GROUPING_LABELS = { category: 'By category', location: 'By location' };
-const ALL_VEHICLES = { value: null, label: 'All vehicles', icon: faWarehouse };
 
-function VehicleChip({ vehicle, onChange }) {
-  const chooseVehicle = useChooseVehicle();
-  const { activeVehicles } = useVehicles();
-  if (activeVehicles.length === 0 && !vehicle) return null;
-
-  async function changeVehicle() {
-    const vehicleId = await chooseVehicle({
-      title: 'Parts for',
-      selectedId: vehicle?.id ?? null,
-      extraOptions: [ALL_VEHICLES],
-    });
-    if (vehicleId !== undefined) onChange({ vehicleId });
-  }
-
-  const label = vehicle ? getVehicleName(vehicle) : 'Vehicle';
-  return <Chip label={label} hasMenu isSelected={Boolean(vehicle)} onPress={changeVehicle} />;
+function listStockOptions(neededCount) {
+  const suffix = neededCount > 0 ? ` ${formatInteger(neededCount)}` : '';
+  return listOptions({ ...STOCK_FILTER_LABELS, needed: STOCK_FILTER_LABELS.needed + suffix });
 }
 
 function GroupingChip({ groupBy, onChange }) {
@@ -73,19 +57,16 @@ export function PartsHeader({ filters, neededCount, onChange }) {
         onChangeText={(query) => onChange({ query })}
       />
       <ChipRow>
-        {listOptions(STOCK_FILTER_LABELS).map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={
-              value === 'needed' && neededCount > 0
-                ? `${label} ${formatInteger(neededCount)}`
-                : label
-            }
-            isSelected={value === filters.stock}
-            onPress={() => onChange({ stock: value })}
-          />
-        ))}
-        <VehicleChip vehicle={filters.vehicle} onChange={onChange} />
+        <OptionChips
+          options={listStockOptions(neededCount)}
+          selectedValue={filters.stock}
+          onSelect={(stock) => onChange({ stock })}
+        />
+        <VehicleFilterChip
+          title="Parts for"
+          vehicle={filters.vehicle}
+          onChange={(vehicleId) => onChange({ vehicleId })}
+        />
         <GroupingChip groupBy={filters.groupBy} onChange={onChange} />
       </ChipRow>
     </Header>

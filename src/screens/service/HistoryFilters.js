@@ -1,7 +1,7 @@
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 
 import { SearchInput } from '../../components/layout/HeaderInput.js';
-import { Chip, ChipRow } from '../../components/ui/Chip.js';
+import { Chip, ChipRow, OptionChips } from '../../components/ui/Chip.js';
 import { getToday } from '../../domain/format.js';
 import { listOptions, SERVICE_TYPE_LABELS } from '../../domain/labels.js';
 import { describeDateRange } from '../../domain/service/dateRanges.js';
@@ -36,14 +36,11 @@ export function HistoryFilters({ filter, onChange }) {
           isSelected={Boolean(fromDate || toDate)}
           onPress={chooseDateRange}
         />
-        {listOptions(SERVICE_TYPE_LABELS).map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={value === filter.type}
-            onPress={() => onChange({ ...filter, type: value === filter.type ? null : value })}
-          />
-        ))}
+        <OptionChips
+          options={listOptions(SERVICE_TYPE_LABELS)}
+          selectedValue={filter.type}
+          onSelect={(type) => onChange({ ...filter, type: type === filter.type ? null : type })}
+        />
       </ChipRow>
     </>
   );

@@ -1,5 +1,6 @@
-import { Chip } from '../../components/ui/Chip.js';
+import { OptionChips } from '../../components/ui/Chip.js';
 import { Row } from '../../components/ui/Flex.js';
+import { listOptions } from '../../domain/labels.js';
 import { ChecklistsSegment } from '../checklists/ChecklistsSegment.js';
 import { TodoSegment } from './TodoSegment.js';
 
@@ -11,14 +12,11 @@ export function TasksTab({ navigation, route }) {
 
   const segmentControl = (
     <Row role="radiogroup" aria-label="List" gap={8}>
-      {Object.entries(SEGMENT_LABELS).map(([value, label]) => (
-        <Chip
-          key={value}
-          label={label}
-          isSelected={value === segment}
-          onPress={() => navigation.setParams({ segment: value })}
-        />
-      ))}
+      <OptionChips
+        options={listOptions(SEGMENT_LABELS)}
+        selectedValue={segment}
+        onSelect={(value) => navigation.setParams({ segment: value })}
+      />
     </Row>
   );
 

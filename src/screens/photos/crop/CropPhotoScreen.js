@@ -4,18 +4,18 @@ import { Footer } from '../../../components/layout/Footer.js';
 import { Header } from '../../../components/layout/Header.js';
 import { Screen } from '../../../components/layout/Screen.js';
 import { Button } from '../../../components/ui/Button.js';
-import { Chip, ChipRow } from '../../../components/ui/Chip.js';
+import { Chip, ChipRow, OptionChips } from '../../../components/ui/Chip.js';
 import { Column } from '../../../components/ui/Flex.js';
 import { getCenteredCrop } from '../../../domain/photos/geometry.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { CropFrame } from './CropFrame.js';
 
-const SHAPES = [
-  { label: 'Free', aspectRatio: null },
-  { label: '16:9', aspectRatio: 16 / 9 },
-  { label: '4:3', aspectRatio: 4 / 3 },
-  { label: 'Square', aspectRatio: 1 },
-  { label: '3:4', aspectRatio: 3 / 4 },
+const ASPECT_RATIO_OPTIONS = [
+  { label: 'Free', value: null },
+  { label: '16:9', value: 16 / 9 },
+  { label: '4:3', value: 4 / 3 },
+  { label: 'Square', value: 1 },
+  { label: '3:4', value: 3 / 4 },
 ];
 
 /** Chooses the crop of the `draft` at `index` of AddPhotos, and passes it back. */
@@ -34,15 +34,12 @@ export function CropPhotoScreen({ navigation, route }) {
     <Footer>
       <Column gap={12}>
         <ChipRow>
-          {SHAPES.map(({ label, aspectRatio }) => (
-            <Chip
-              key={label}
-              label={label}
-              variant="surface"
-              isSelected={aspectRatio === selection.aspectRatio}
-              onPress={() => selectShape(aspectRatio)}
-            />
-          ))}
+          <OptionChips
+            options={ASPECT_RATIO_OPTIONS}
+            selectedValue={selection.aspectRatio}
+            variant="surface"
+            onSelect={selectShape}
+          />
         </ChipRow>
         <Button label="Done" onPress={returnSelection} />
       </Column>

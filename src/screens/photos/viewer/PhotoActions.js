@@ -1,15 +1,14 @@
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faCarSide } from '@fortawesome/free-solid-svg-icons/faCarSide';
-import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 
 import { IconButton } from '../../../components/ui/IconButton.js';
+import { MenuButton } from '../../../components/ui/MenuButton.js';
 import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete.js';
 import { useDevice } from '../../../hooks/useDevice.js';
 import { useGarage } from '../../../hooks/useGarage.js';
-import { useMenu } from '../../../hooks/useMenu.js';
 import { usePhotoUri } from '../../../hooks/usePhotoUri.js';
 import { useRecord } from '../../../hooks/useRecord.js';
 import { useSheets } from '../../../hooks/useSheets.js';
@@ -22,7 +21,6 @@ export function PhotoActions({ photo }) {
   const { canEdit } = useGarage();
   const { sharing } = useDevice();
   const { openSheet } = useSheets();
-  const openMenu = useMenu();
   const showToast = useToast();
   const deleteRecord = useConfirmedDelete();
   const vehicle = useRecord('vehicles', photo.vehicleId);
@@ -63,13 +61,7 @@ export function PhotoActions({ photo }) {
         isDisabled={!uri}
         onPress={sharePhoto}
       />
-      {canEdit && (
-        <IconButton
-          icon={faEllipsis}
-          label="Photo options"
-          onPress={() => openMenu({ title: 'Photo', actions })}
-        />
-      )}
+      {canEdit && <MenuButton label="Photo options" title="Photo" actions={actions} />}
     </>
   );
 }
