@@ -18,3 +18,13 @@ export function useVehicles() {
     };
   }, [records]);
 }
+
+/** The vehicle `id`; undefined when it is archived or deleted, which ends a filter on it. */
+export function useActiveVehicle(id) {
+  return useVehicles().activeVehicles.find((vehicle) => vehicle.id === id);
+}
+
+/** The vehicles that a picker offers. An archived one is offered only while it is `selectedId`. */
+export function listSelectableVehicles({ activeVehicles, archivedVehicles }, selectedId) {
+  return [...activeVehicles, ...archivedVehicles.filter(({ id }) => id === selectedId)];
+}

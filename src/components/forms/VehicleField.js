@@ -1,15 +1,13 @@
 import { faWarehouse } from '@fortawesome/free-solid-svg-icons/faWarehouse';
 import { useWatch } from 'react-hook-form';
 
-import { useVehicles } from '../../hooks/useVehicles.js';
+import { listSelectableVehicles, useVehicles } from '../../hooks/useVehicles.js';
 import { buildVehicleOption } from '../vehicles/buildVehicleOption.js';
 import { SelectField } from './SelectField.js';
 
-/** An optional vehicle id. An archived vehicle is offered only while it is the current value. */
+/** An optional vehicle id. */
 export function VehicleField({ name = 'vehicleId', label = 'Vehicle', noneLabel = 'No vehicle' }) {
-  const { activeVehicles, archivedVehicles } = useVehicles();
-  const vehicleId = useWatch({ name });
-  const vehicles = [...activeVehicles, ...archivedVehicles.filter(({ id }) => id === vehicleId)];
+  const vehicles = listSelectableVehicles(useVehicles(), useWatch({ name }));
   const options = [
     ...vehicles.map(buildVehicleOption),
     { value: null, label: noneLabel, icon: faWarehouse },

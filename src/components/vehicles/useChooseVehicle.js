@@ -1,13 +1,13 @@
 import { useSheets } from '../../hooks/useSheets.js';
-import { useVehicles } from '../../hooks/useVehicles.js';
+import { listSelectableVehicles, useVehicles } from '../../hooks/useVehicles.js';
 import { buildVehicleOption } from './buildVehicleOption.js';
 
 /**
- * Returns chooseVehicle({ title?, selectedId?, extraOptions? }), which resolves with the id of an
- * active vehicle or the value of an extra option. A single option is chosen without asking.
+ * Returns chooseVehicle({ title?, selectedId?, extraOptions? }), which resolves with the id of a
+ * vehicle or the value of an extra option. A single option is chosen without asking.
  */
 export function useChooseVehicle() {
-  const { activeVehicles } = useVehicles();
+  const vehicles = useVehicles();
   const { chooseOption } = useSheets();
 
   return async function chooseVehicle({
@@ -15,7 +15,10 @@ export function useChooseVehicle() {
     selectedId,
     extraOptions = [],
   } = {}) {
-    const options = [...activeVehicles.map(buildVehicleOption), ...extraOptions];
+    const options = [
+      ...listSelectableVehicles(vehicles, selectedId).map(buildVehicleOption),
+      ...extraOptions,
+    ];
     if (options.length <= 1 && selectedId === undefined) return options[0]?.value;
     return chooseOption({ title, options, selectedValue: selectedId });
   };

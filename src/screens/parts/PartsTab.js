@@ -15,8 +15,8 @@ import { getVehicleName } from '../../domain/format.js';
 import { selectPartGroups } from '../../domain/inventory/partGroups.js';
 import { buildPartIndex } from '../../domain/inventory/partIndex.js';
 import { useGarage } from '../../hooks/useGarage.js';
-import { useRecord } from '../../hooks/useRecord.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { useActiveVehicle } from '../../hooks/useVehicles.js';
 import { PartRow } from './PartRow.js';
 import { PartsHeader, STOCK_FILTER_LABELS } from './PartsHeader.js';
 import { RestockCard } from './RestockCard.js';
@@ -27,7 +27,7 @@ const UNGROUPED_TITLES = { category: 'No category', location: 'No location' };
 /** The stock filter is a route parameter, so that the Garage tab can open the needed parts. */
 function usePartFilters({ navigation, route }) {
   const [state, setState] = useState({ query: '', vehicleId: null, groupBy: 'category' });
-  const vehicle = useRecord('vehicles', state.vehicleId);
+  const vehicle = useActiveVehicle(state.vehicleId);
 
   function changeFilters({ stock, ...changes }) {
     if (stock) navigation.setParams({ filter: stock });

@@ -11,10 +11,10 @@ import { Button } from '../../components/ui/Button.js';
 import { formatInteger, getVehicleName } from '../../domain/format.js';
 import { listCompletedTasks } from '../../domain/tasks/plan.js';
 import { useGarage } from '../../hooks/useGarage.js';
-import { useRecord } from '../../hooks/useRecord.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useTaskPlan } from '../../hooks/useTaskPlan.js';
+import { useActiveVehicle } from '../../hooks/useVehicles.js';
 import { AddMissingButton } from './AddMissingButton.js';
 import { SCOPE_LABELS, TaskFilters } from './TaskFilters.js';
 import { TaskQuickAdd } from './TaskQuickAdd.js';
@@ -79,7 +79,7 @@ function NoTasks() {
 export function TodoSegment({ segmentControl, scope, vehicleId, onChangeFilter }) {
   const { canEdit } = useGarage();
   const { user } = useSession();
-  const vehicle = useRecord('vehicles', vehicleId);
+  const vehicle = useActiveVehicle(vehicleId);
   const filter = { vehicleId: vehicle?.id ?? null, assigneeId: scope === 'mine' ? user.id : null };
   const sections = useTaskSections({ scope, ...filter });
   const filterLabels = [scope !== 'all' && SCOPE_LABELS[scope], vehicle && getVehicleName(vehicle)];
