@@ -4,6 +4,7 @@ import { FormScreen } from '../../components/forms/FormScreen.js';
 import { TextField } from '../../components/forms/TextField.js';
 import { RoleBadge } from '../../components/ui/RoleBadge.js';
 import { garageSchema } from '../../domain/validation/index.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useOfflineReason } from '../../hooks/useOfflineReason.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
@@ -23,10 +24,11 @@ function GaragePreview() {
 }
 
 /** Edits the route's `garage`, or creates one and opens it. */
-export function GarageFormScreen({ navigation, route }) {
+export function GarageFormScreen({ route }) {
   const garage = route.params?.garage;
   const { api, account } = useRuntime();
   const { getCurrency } = useDevice();
+  const closeScreen = useCloseScreen();
   const offlineReason = useOfflineReason(garage ? 'Changing the garage' : 'Creating a garage');
   const form = useValidatedForm({
     schema: garageSchema,
@@ -41,7 +43,7 @@ export function GarageFormScreen({ navigation, route }) {
   async function updateGarage(body) {
     await api.request({ method: 'PATCH', path: `/garages/${garage.id}`, body });
     await account.refreshAccount();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

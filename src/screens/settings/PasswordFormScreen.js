@@ -4,6 +4,7 @@ import { FormScreen } from '../../components/forms/FormScreen.js';
 import { PasswordField } from '../../components/forms/PasswordField.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { newPasswordField } from '../../domain/validation/index.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useOfflineReason } from '../../hooks/useOfflineReason.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -16,17 +17,18 @@ const FORM_OPTIONS = {
   messagesByCode: { invalid_credentials: 'That is not your current password.' },
 };
 
-export function PasswordFormScreen({ navigation }) {
+export function PasswordFormScreen() {
   const { api, account } = useRuntime();
   const { user } = useSession();
   const showToast = useToast();
+  const closeScreen = useCloseScreen();
   const offlineReason = useOfflineReason('Changing the password');
   const form = useValidatedForm(FORM_OPTIONS);
 
   async function savePassword({ password, currentPassword }) {
     const body = { password, currentPassword: currentPassword || undefined };
     await api.request({ method: 'PUT', path: '/me/password', body });
-    navigation.goBack();
+    closeScreen();
     showToast({ message: 'Password saved' });
     await account.setUser({ ...user, hasPassword: true });
   }

@@ -7,6 +7,7 @@ import { TextField } from '../../components/forms/TextField.js';
 import { OptionList } from '../../components/sheets/ChoiceSheet.js';
 import { ROLES } from '../../domain/roles.js';
 import { emailField } from '../../domain/validation/index.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useOfflineReason } from '../../hooks/useOfflineReason.js';
 import { useValidatedForm } from '../../hooks/useValidatedForm.js';
 import { ROLE_OPTIONS } from './roleOptions.js';
@@ -23,8 +24,9 @@ function RoleField() {
   );
 }
 
-export function InviteFormScreen({ navigation }) {
+export function InviteFormScreen() {
   const sendInvite = useSendInvite();
+  const closeScreen = useCloseScreen();
   const offlineReason = useOfflineReason('Inviting');
   const form = useValidatedForm({
     schema: inviteSchema,
@@ -33,7 +35,7 @@ export function InviteFormScreen({ navigation }) {
 
   async function saveInvite(values) {
     await sendInvite(values);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
