@@ -1,4 +1,10 @@
-import { addDecimals, compareDecimals, subtractDecimals, sumDecimals } from './decimal.js';
+import {
+  addDecimals,
+  compareDecimals,
+  getExcess,
+  subtractDecimals,
+  sumDecimals,
+} from './decimal.js';
 
 export function isPartNeeded(part) {
   return compareDecimals(part.qtyOnHand, part.minQty) < 0;
@@ -10,7 +16,11 @@ export function isPartInStock(part) {
 
 /** The quantity that brings `part` up to its minimum; "0" when it is not needed. */
 export function getShortage(part) {
-  return isPartNeeded(part) ? subtractDecimals(part.minQty, part.qtyOnHand) : '0';
+  return getExcess(part.minQty, part.qtyOnHand);
+}
+
+export function isTakenFromStock({ partId, isFromStock }) {
+  return Boolean(partId && isFromStock);
 }
 
 export function isShoppingItemOpen(item) {
@@ -42,8 +52,7 @@ export function applyStockMovement({ qtyOnHand, countedAt }, movement, existingM
 export function calculateStockDeltas(previousServiceParts, nextServiceParts) {
   const deltaByPartId = new Map();
   const accumulateQuantities = (serviceParts, combineDecimals) => {
-    for (const { partId, isFromStock, quantity } of serviceParts) {
-      if (!partId || !isFromStock) continue;
+    for (const { partId, quantity } of serviceParts.filter(isTakenFromStock)) {
       deltaByPartId.set(partId, combineDecimals(deltaByPartId.get(partId) ?? '0', quantity));
     }
   };

@@ -1,5 +1,6 @@
 import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
 
+import { canEdit } from '../../domain/roles.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { Avatar } from '../ui/Avatar.js';
 import { SelectField } from './SelectField.js';
@@ -9,7 +10,7 @@ const UNASSIGNED = { value: null, label: 'Anyone', icon: faUserGroup };
 /** An optional user id. Viewers cannot be assigned. */
 export function AssigneeField({ name = 'assigneeId', label = 'Assigned to' }) {
   const memberOptions = useMembers()
-    .filter((member) => member.role !== 'viewer')
+    .filter((member) => canEdit(member.role))
     .map(({ userId, displayName }) => ({
       value: userId,
       label: displayName,

@@ -1,4 +1,4 @@
-import { compareDecimals, multiplyDecimals, subtractDecimals, sumDecimals } from '../decimal.js';
+import { getExcess, multiplyDecimals, sumDecimals } from '../decimal.js';
 import { getShortage, isPartInStock, isPartNeeded, isShoppingItemOpen } from '../stock.js';
 
 function sumQuantities(items) {
@@ -25,13 +25,12 @@ export function getPartSupply(part, shoppingItems) {
   const openItems = shoppingItems.filter(isShoppingItemOpen);
   const sumStatus = (status) => sumQuantities(openItems.filter((item) => item.status === status));
   const shortage = getShortage(part);
-  const remainder = subtractDecimals(shortage, sumQuantities(openItems));
   return {
     shortage,
     listedQty: sumStatus('needed'),
     orderedQty: sumStatus('ordered'),
     pickedUpQty: sumStatus('picked_up'),
-    uncoveredQty: compareDecimals(remainder, '0') > 0 ? remainder : '0',
+    uncoveredQty: getExcess(shortage, sumQuantities(openItems)),
   };
 }
 

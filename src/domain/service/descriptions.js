@@ -10,7 +10,7 @@ import {
   formatQuantity,
   joinDetails,
 } from '../format.js';
-import { isTakenFromStock } from './warnings.js';
+import { isTakenFromStock } from '../stock.js';
 
 /** "Mar 6", for a row under its month's heading. */
 function formatMonthDay(date) {

@@ -1,4 +1,5 @@
 import { addDecimals, compareDecimals, subtractDecimals, sumDecimals } from '../decimal.js';
+import { isTakenFromStock } from '../stock.js';
 
 const MAX_EXPECTED_MILEAGE_INCREASE = 20_000;
 
@@ -11,10 +12,6 @@ export function getMileageWarning({ date, mileage }, { vehicle, today, original 
   if (mileage === null || increase <= 0 || mileage === original?.mileage) return null;
   if (increase > MAX_EXPECTED_MILEAGE_INCREASE) return { reason: 'jump', increase };
   return date < today ? { reason: 'backdated', increase } : null;
-}
-
-export function isTakenFromStock({ partId, isFromStock }) {
-  return partId !== null && isFromStock;
 }
 
 function sumStockUse(serviceParts, partId) {

@@ -5,7 +5,7 @@ const DAYS_PER_MONTH = 30;
 const DUE_SOON_DAYS = 14;
 const DUE_SOON_MILEAGE = { mi: 500, km: 800, h: 10 };
 
-export const DUE_STATUSES = ['overdue', 'soon', 'later'];
+const DUE_STATUSES = ['overdue', 'soon', 'later'];
 
 const NO_DUE = { status: 'later', basis: null, remaining: null, windowCount: Number.MAX_VALUE };
 

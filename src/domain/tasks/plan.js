@@ -1,5 +1,5 @@
 import { compareStrings } from '../compareStrings.js';
-import { addDecimals, compareDecimals, subtractDecimals } from '../decimal.js';
+import { addDecimals, compareDecimals, getExcess } from '../decimal.js';
 import { isShoppingItemOpen } from '../stock.js';
 import { calculateDue, compareDue } from './due.js';
 
@@ -12,10 +12,6 @@ function indexById(records) {
 function addToTotal(totals, key, quantity) {
   totals.set(key, addDecimals(totals.get(key) ?? '0', quantity));
   return totals.get(key);
-}
-
-function getExcess(demand, supply) {
-  return compareDecimals(demand, supply) > 0 ? subtractDecimals(demand, supply) : '0';
 }
 
 function comparePlannedTasks(left, right) {

@@ -1,4 +1,4 @@
-import { formatFullDate } from '../../domain/format.js';
+import { formatFullDate, joinDetails } from '../../domain/format.js';
 import { SERVICE_TYPE_LABELS } from '../../domain/labels.js';
 import { isServiceFilterActive } from '../../domain/service/filterServiceEntries.js';
 
@@ -6,12 +6,10 @@ import { isServiceFilterActive } from '../../domain/service/filterServiceEntries
 export function describeServiceFilter(filter) {
   if (!filter || !isServiceFilterActive(filter)) return null;
   const query = filter.query?.trim();
-  return [
+  return joinDetails(
     query && `“${query}”`,
     filter.type && SERVICE_TYPE_LABELS[filter.type],
     filter.fromDate && `from ${formatFullDate(filter.fromDate)}`,
     filter.toDate && `through ${formatFullDate(filter.toDate)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

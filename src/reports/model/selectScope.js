@@ -2,6 +2,7 @@ import { getVehicleName } from '../../domain/format.js';
 import { getRecord, listRecords, listRecordsBy } from '../../domain/replica/index.js';
 import { filterServiceEntries } from '../../domain/service/filterServiceEntries.js';
 import { listInstalledParts } from '../../domain/service/installedParts.js';
+import { listSpecs } from '../../domain/specs.js';
 
 function selectPhotos(photos, entries) {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
@@ -22,7 +23,7 @@ function selectVehicleScope(replica, vehicle, serviceFilter) {
   return {
     vehicle,
     partsByEntryId,
-    specs: vehicle.specOrder.map((name) => ({ name, value: vehicle.specs[name] })),
+    specs: listSpecs(vehicle),
     service: matchingEntries,
     // What is on the car depends on the whole history, so the filter does not apply.
     installed: listInstalledParts({ vehicle, entries, serviceParts, parts }).filter(

@@ -8,6 +8,7 @@ import { Chip } from '../../components/ui/Chip.js';
 import { EqualColumns } from '../../components/ui/EqualColumns.js';
 import { Row } from '../../components/ui/Flex.js';
 import { Section } from '../../components/ui/Section.js';
+import { listSpecs } from '../../domain/specs.js';
 
 const SUGGESTED_NAMES = [
   'Engine',
@@ -51,7 +52,7 @@ function SpecSuggestions({ onSelect }) {
 
 /** The form value of SpecsField. `vehicle` is null for a new one. */
 export function listSpecRows(vehicle) {
-  return vehicle?.specOrder.map((name) => ({ name, value: vehicle.specs[name] })) ?? [];
+  return vehicle ? listSpecs(vehicle) : [];
 }
 
 export function SpecsField({ title }) {

@@ -14,6 +14,7 @@ import { Section } from '../../components/ui/Section.js';
 import { Text } from '../../components/ui/Text.js';
 import { TextButton } from '../../components/ui/TextButton.js';
 import { VehicleHeader } from '../../components/vehicles/VehicleHeader.js';
+import { listSpecs } from '../../domain/specs.js';
 import { useGarage } from '../../hooks/useGarage.js';
 import { UpNext } from '../tasks/UpNext.js';
 import { VehicleActions } from './VehicleActions.js';
@@ -44,8 +45,8 @@ function Specs({ vehicle }) {
       trailing={canEdit && <TextButton label="Edit" aria-label="Edit specs" onPress={openForm} />}
     >
       <RowGroup>
-        {vehicle.specOrder.map((name) => (
-          <ValueRow key={name} name={name} value={vehicle.specs[name]} />
+        {listSpecs(vehicle).map(({ name, value }) => (
+          <ValueRow key={name} name={name} value={value} />
         ))}
       </RowGroup>
     </Section>
