@@ -54,7 +54,7 @@ function parseNumberText(numberText, decimalSeparator) {
     : parseDecimalText(numberText, { decimalSeparator });
 }
 
-export function readDecimalCell(text, { decimalSeparator }) {
+export function readDecimalCell(text, { decimalSeparator, sign }) {
   const numberText = removeUnits(text);
   if (!decimalSeparator && isAmbiguousNumberText(numberText)) {
     const readings = listReadings(numberText).map((reading) => reading.value);
@@ -62,8 +62,13 @@ export function readDecimalCell(text, { decimalSeparator }) {
   }
   const { value, error } = parseNumberText(numberText, decimalSeparator);
   if (error) return { error: `${quoteCell(text)} is not a number` };
-  const rangeMessage = findDecimalMessage(value);
+  const rangeMessage = findDecimalMessage(value, sign);
   return rangeMessage ? { error: `${quoteCell(text)} can’t be used. ${rangeMessage}` } : { value };
+}
+
+/** Service can take stock below zero, and an exported inventory must import again. */
+export function readStockCell(text, { decimalSeparator }) {
+  return readDecimalCell(text, { decimalSeparator, sign: 'any' });
 }
 
 export function readMileageCell(text, { mileageUnit }) {

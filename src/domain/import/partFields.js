@@ -1,4 +1,4 @@
-import { readDecimalCell } from './numberCells.js';
+import { readDecimalCell, readStockCell } from './numberCells.js';
 import { readLineCell, readPartNumberCell } from './textCells.js';
 
 /**
@@ -59,7 +59,7 @@ export const PART_FIELDS = [
     header: 'qty',
     aliases: ['qty on hand', 'on hand', 'quantity', 'in stock', 'stock', 'qoh', 'count'],
     headerPattern: /^(part|current|stock)(qty|quantity|stock)$|^(qty|quantity)(onhand|instock)$/,
-    readCell: readDecimalCell,
+    readCell: readStockCell,
     examples: ['3', '1'],
   },
   {

@@ -10,6 +10,11 @@ function skipRow(row, errors) {
   return { ...row, status: 'skipped', errors };
 }
 
+function flagNegativeStock(row) {
+  const isNegative = Number(row.values.qtyOnHand) < 0;
+  return isNegative ? { ...row, warning: row.warning ?? 'Quantity is below zero' } : row;
+}
+
 function classifyRows(rows, parts) {
   const partsByNumber = indexPartsByNumber(parts);
   const firstRowNumbers = new Map();
@@ -42,5 +47,5 @@ export function buildPartPreview(table, { mapping, answers = {}, parts = [] }) {
   const numberTexts = listCells(table, [mapping.qtyOnHand, mapping.minQty, mapping.unitCost]);
   const { decimalSeparator, questions } = resolveDecimalSeparator(numberTexts, answers);
   const rows = readRows(table, { fields: PART_FIELDS, mapping, context: { decimalSeparator } });
-  return { rows: classifyRows(rows, parts), questions };
+  return { rows: classifyRows(rows.map(flagNegativeStock), parts), questions };
 }

@@ -138,3 +138,17 @@ describe('the request', () => {
     expect(() => buildRequestRows(rows, () => 'id')).toThrow('more than 4 MB');
   });
 });
+
+test('imports negative stock, as an export writes it, with a warning', () => {
+  const { rows } = previewFile('name,qty\nOil filter,-2');
+
+  expect(rows).toMatchObject([
+    { status: 'new', values: { qtyOnHand: '-2' }, warning: 'Quantity is below zero' },
+  ]);
+});
+
+test('skips a negative minimum or cost', () => {
+  const preview = previewFile('name,min_qty,unit_cost\nOil filter,-2,9\nRotor,2,-9');
+
+  expect(listStatuses(preview)).toEqual(['skipped', 'skipped']);
+});
