@@ -1,14 +1,11 @@
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 
-import { ListRow } from '../../components/cards/ListRow.js';
 import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { GroupedList } from '../../components/layout/GroupedList.js';
 import { Footer } from '../../components/layout/Footer.js';
 import { Header } from '../../components/layout/Header.js';
 import { RemovedScreen } from '../../components/states/RemovedScreen.js';
-import { MemberAvatar } from '../../components/ui/Avatar.js';
 import { Button } from '../../components/ui/Button.js';
-import { CheckMark } from '../../components/ui/Checkbox.js';
 import { Row } from '../../components/ui/Flex.js';
 import { MenuButton } from '../../components/ui/MenuButton.js';
 import { Notice } from '../../components/ui/Notice.js';
@@ -18,47 +15,13 @@ import { countDoneSteps } from '../../domain/checklists/runs.js';
 import {
   formatCount,
   formatMoment,
-  getMemberName,
   getNumberedVehicleName,
   joinDetails,
 } from '../../domain/format.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useGarage } from '../../hooks/useGarage.js';
-import { useQuickSubmit } from '../../hooks/useQuickSubmit.js';
 import { useRecord } from '../../hooks/useRecord.js';
-
-function StepRow({ runId, step }) {
-  const { canEdit } = useGarage();
-  const submit = useQuickSubmit();
-  const member = useRecord('members', step.doneBy);
-  const subtitle = step.done
-    ? joinDetails(getMemberName(member), formatMoment(step.doneAt))
-    : undefined;
-
-  const checkboxProps = canEdit && {
-    role: 'checkbox',
-    label: step.text,
-    accessibilityHint: subtitle,
-    'aria-checked': step.done,
-    onPress: () => submit('checklistRun/setStep', { id: runId, index: step.id, done: !step.done }),
-  };
-
-  return (
-    <ListRow
-      title={step.text}
-      titleColor={step.done ? 'textMuted' : 'text'}
-      subtitle={subtitle}
-      leading={
-        // As high as two lines, so that a tick does not move the next step from under the thumb.
-        <Row style={{ height: 42 }}>
-          <CheckMark isChecked={step.done} size={32} />
-        </Row>
-      }
-      trailing={step.done && <MemberAvatar userId={step.doneBy} />}
-      {...checkboxProps}
-    />
-  );
-}
+import { StepRow } from './StepRow.js';
 
 function RunMenuButton({ run }) {
   const deleteRecord = useConfirmedDelete();
