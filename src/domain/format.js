@@ -7,6 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { FORMER_MEMBER_NAME } from './labels.js';
 
+const MIN_ROUNDED_ESTIMATE = 10;
 const QUANTITY_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 4 });
 
 // Constructing an Intl.NumberFormat costs far more than formatting with one.
@@ -32,6 +33,13 @@ export const formatWholeMoney = createMoneyFormatter({
 
 /** "$8.95" or "$0.035": a unit cost keeps every decimal place that it has. */
 export const formatUnitCost = createMoneyFormatter({ maximumFractionDigits: 4 });
+
+/** "$412", or "$0.35" for an amount that rounding would distort. */
+export function formatEstimate(amount, currency) {
+  return Number(amount) < MIN_ROUNDED_ESTIMATE
+    ? formatMoney(amount, currency)
+    : formatWholeMoney(amount, currency);
+}
 
 /** "1,250.5" or "−2" */
 export function formatQuantity(value) {

@@ -1,4 +1,5 @@
 import {
+  formatEstimate,
   formatFullDate,
   formatMoney,
   formatQuantity,
@@ -48,4 +49,11 @@ test.each([
   ['🏁 Crew', '🏁C'],
 ])('the initials of %p are %p', (displayName, expected) => {
   expect(getInitials(displayName)).toBe(expected);
+});
+
+test.each([
+  ['411.6', '$412'],
+  ['0.35', '$0.35'],
+])('formats the estimate %s as %s', (amount, expectedText) => {
+  expect(formatEstimate(amount, 'USD')).toBe(expectedText);
 });

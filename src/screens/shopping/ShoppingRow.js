@@ -8,12 +8,12 @@ import { Row } from '../../components/ui/Flex.js';
 import { PendingBadge } from '../../components/ui/PendingBadge.js';
 import { Text } from '../../components/ui/Text.js';
 import {
+  formatEstimate,
   formatQuantity,
   formatRelativeTime,
   getMemberName,
   joinDetails,
 } from '../../domain/format.js';
-import { formatEstimate } from '../../domain/inventory/formatEstimate.js';
 import { estimateItemCost } from '../../domain/shopping/shoppingList.js';
 import { canRestock } from '../../domain/shopping/statuses.js';
 import { useGarage } from '../../hooks/useGarage.js';
