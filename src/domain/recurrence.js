@@ -14,6 +14,12 @@ export function getSuccessorId(taskId) {
   return createUuidV5('successor', taskId);
 }
 
+/** Reopening deletes the successor, so it is refused once that is done. */
+export function hasCompletedSuccessor(task, tasks) {
+  const successorId = getSuccessorId(task.id);
+  return tasks.some(({ id, completedAt }) => id === successorId && completedAt);
+}
+
 /** The successor's due values, counted from a completion. The day is clamped to the month's end. */
 export function calculateNextDue({ repeatMonths, repeatMileage }, { date, mileage }) {
   return {

@@ -6,6 +6,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../limits.js';
+import { ROLES } from '../roles.js';
 import {
   countCharacters,
   defineOptionalText,
@@ -19,7 +20,7 @@ export const emailField = v.pipe(
   v.regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an address like name@example.com.'),
 );
 
-export const newPasswordField = v.pipe(
+const newPasswordField = v.pipe(
   v.string(),
   v.check(
     (password) => countCharacters(password) >= MIN_PASSWORD_LENGTH,
@@ -30,8 +31,6 @@ export const newPasswordField = v.pipe(
     `Use at most ${MAX_PASSWORD_LENGTH} characters.`,
   ),
 );
-
-export const displayNameField = defineRequiredText('Enter your name.');
 
 export const signInSchema = v.object({
   email: emailField,
@@ -54,3 +53,12 @@ export const garageSchema = v.object({
     ),
   ),
 });
+
+export const displayNameSchema = v.object({ displayName: defineRequiredText('Enter your name.') });
+
+export const passwordChangeSchema = v.object({
+  currentPassword: v.string(),
+  password: newPasswordField,
+});
+
+export const inviteSchema = v.object({ email: emailField, role: v.picklist(ROLES) });

@@ -1,16 +1,12 @@
-import { object } from 'valibot';
-
 import { FormSheet } from '../../components/forms/FormSheet.js';
 import { TextField } from '../../components/forms/TextField.js';
-import { displayNameField } from '../../domain/validation/index.js';
+import { displayNameSchema } from '../../domain/validation/index.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useValidatedForm } from '../../hooks/useValidatedForm.js';
 
-const nameSchema = object({ displayName: displayNameField });
-
 export function NameSheet({ displayName, onClose }) {
   const { api, account } = useRuntime();
-  const form = useValidatedForm({ schema: nameSchema, defaultValues: { displayName } });
+  const form = useValidatedForm({ schema: displayNameSchema, defaultValues: { displayName } });
 
   async function saveName(body) {
     await account.setUser(await api.request({ method: 'PATCH', path: '/me', body }));

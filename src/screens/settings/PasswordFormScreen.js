@@ -1,9 +1,7 @@
-import { object, string } from 'valibot';
-
 import { FormScreen } from '../../components/forms/FormScreen.js';
 import { PasswordField } from '../../components/forms/PasswordField.js';
 import { Notice } from '../../components/ui/Notice.js';
-import { newPasswordField } from '../../domain/validation/index.js';
+import { passwordChangeSchema } from '../../domain/validation/index.js';
 import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useOfflineReason } from '../../hooks/useOfflineReason.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
@@ -12,7 +10,7 @@ import { useToast } from '../../hooks/useToast.js';
 import { useValidatedForm } from '../../hooks/useValidatedForm.js';
 
 const FORM_OPTIONS = {
-  schema: object({ currentPassword: string(), password: newPasswordField }),
+  schema: passwordChangeSchema,
   defaultValues: { currentPassword: '', password: '' },
   messagesByCode: { invalid_credentials: 'That is not your current password.' },
 };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { getErrorMessage } from '../../domain/errorMessages.js';
 import { getToday } from '../../domain/format.js';
-import { getSuccessorId, isRepeatingTask } from '../../domain/recurrence.js';
+import { hasCompletedSuccessor, isRepeatingTask } from '../../domain/recurrence.js';
 import { useQuickSubmit } from '../../hooks/useQuickSubmit.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useSheets } from '../../hooks/useSheets.js';
@@ -21,8 +21,7 @@ export function useTaskActions(task) {
   }
 
   async function reopenTask() {
-    const successorId = getSuccessorId(task.id);
-    if (tasks.some(({ id, completedAt }) => id === successorId && completedAt)) {
+    if (hasCompletedSuccessor(task, tasks)) {
       showToast({ message: getErrorMessage({ code: 'successor_completed' }), tone: 'warning' });
     } else if (await submit('task/reopen', { id: task.id })) {
       showToast({ message: 'Task reopened' });

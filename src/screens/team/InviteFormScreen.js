@@ -1,19 +1,15 @@
 import { useController } from 'react-hook-form';
-import { object, picklist } from 'valibot';
 
 import { Field } from '../../components/forms/Field.js';
 import { FormScreen } from '../../components/forms/FormScreen.js';
 import { TextField } from '../../components/forms/TextField.js';
 import { OptionList } from '../../components/sheets/ChoiceSheet.js';
-import { ROLES } from '../../domain/roles.js';
-import { emailField } from '../../domain/validation/index.js';
+import { inviteSchema } from '../../domain/validation/index.js';
 import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useOfflineReason } from '../../hooks/useOfflineReason.js';
 import { useValidatedForm } from '../../hooks/useValidatedForm.js';
 import { ROLE_OPTIONS } from './roleOptions.js';
 import { useSendInvite } from './useSendInvite.js';
-
-const inviteSchema = object({ email: emailField, role: picklist(ROLES) });
 
 function RoleField() {
   const { field } = useController({ name: 'role' });
