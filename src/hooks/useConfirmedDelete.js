@@ -13,8 +13,13 @@ export function useConfirmedDelete() {
   const submit = useQuickSubmit();
 
   return async function deleteRecord({ type, id, title, message, shouldLeave = true }) {
-    if (!(await confirmAction({ title, message, confirmLabel: 'Delete', isDestructive: true })))
-      return false;
+    const isConfirmed = await confirmAction({
+      title,
+      message,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
     if (shouldLeave) navigation.goBack();
     return submit(type, { id });
   };

@@ -1,4 +1,3 @@
-import { faArrowRightFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowRightFromBracket';
 import { faDoorOpen } from '@fortawesome/free-solid-svg-icons/faDoorOpen';
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
@@ -18,17 +17,15 @@ import { Badge } from '../../components/ui/Badge.js';
 import { DelayedSpinner } from '../../components/ui/DelayedSpinner.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { Section } from '../../components/ui/Section.js';
-import { formatCount, joinDetails } from '../../domain/format.js';
+import { joinDetails } from '../../domain/format.js';
 import { useAccountRefresh } from '../../hooks/useAccountRefresh.js';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { useGarage } from '../../hooks/useGarage.js';
 import { useOfflineReason } from '../../hooks/useOfflineReason.js';
-import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSheets } from '../../hooks/useSheets.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { ConfirmEmailSheet } from '../auth/ConfirmEmailSheet.js';
 import { NameSheet } from './NameSheet.js';
+import { SignOutRow } from './SignOutRow.js';
 import { useGarageDeparture } from './useGarageDeparture.js';
 
 function AccountSettings({ isDisabled }) {
@@ -103,30 +100,6 @@ function GarageSettings({ isDisabled }) {
         )}
       </RowGroup>
     </Section>
-  );
-}
-
-function SignOutRow() {
-  const { account } = useRuntime();
-  const { totalPendingCount, rejectedCount } = useSyncStatus();
-  const { confirmAction } = useSheets();
-  const { runAction } = useExclusiveAction();
-  const unsyncedCount = totalPendingCount + rejectedCount;
-
-  async function signOut() {
-    const message =
-      unsyncedCount > 0
-        ? `You will lose ${formatCount(unsyncedCount, 'change')} that only this phone has. Connect and sync first to lose nothing.`
-        : 'Your garages leave this phone. Signing back in needs a connection.';
-    const isDestructive = unsyncedCount > 0;
-    if (
-      await confirmAction({ title: 'Sign out?', message, confirmLabel: 'Sign out', isDestructive })
-    )
-      await account.signOut();
-  }
-
-  return (
-    <ActionRow label="Sign out" icon={faArrowRightFromBracket} onPress={() => runAction(signOut)} />
   );
 }
 

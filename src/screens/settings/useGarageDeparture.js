@@ -30,16 +30,13 @@ export function useGarageDeparture(garage) {
   const membersPath = `/garages/${garage.id}/members`;
 
   async function deleteGarage() {
-    const message = describeDeletion(garage);
-    if (
-      !(await confirmAction({
-        title: `Delete ${garage.name}?`,
-        message,
-        confirmLabel: 'Delete garage',
-        isDestructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await confirmAction({
+      title: `Delete ${garage.name}?`,
+      message: describeDeletion(garage),
+      confirmLabel: 'Delete garage',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     await account.deleteGarage(garage.id);
     showToast({ message: `${garage.name} was deleted` });
   }
@@ -71,16 +68,13 @@ export function useGarageDeparture(garage) {
   async function leaveGarage() {
     const members = await api.request({ method: 'GET', path: membersPath });
     if (isLastAdmin(members, userId) && !(await replaceLastAdmin(members))) return;
-    const message = 'You lose access until an Admin invites you again. What you logged stays.';
-    if (
-      !(await confirmAction({
-        title: `Leave ${garage.name}?`,
-        message,
-        confirmLabel: 'Leave',
-        isDestructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await confirmAction({
+      title: `Leave ${garage.name}?`,
+      message: 'You lose access until an Admin invites you again. What you logged stays.',
+      confirmLabel: 'Leave',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     await account.leaveGarage(garage.id);
     showToast({ message: `You left ${garage.name}` });
   }
