@@ -5,6 +5,9 @@ import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../domain/errorMessages.js';
 import { useDevice } from './useDevice.js';
 
+/** Options that make react-hook-form's setValue count as the user's own edit. */
+export const USER_EDIT = { shouldDirty: true, shouldValidate: true };
+
 /**
  * react-hook-form's useForm for a valibot schema, with these additions:
  * - `save(onValid)` validates, then awaits onValid(schemaOutput). A rejection becomes `saveError`,

@@ -6,6 +6,7 @@ import { Chip, ChipRow } from '../../components/ui/Chip.js';
 import { Column } from '../../components/ui/Flex.js';
 import { listFieldValues, suggestValues } from '../../domain/inventory/suggestions.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { USER_EDIT } from '../../hooks/useValidatedForm.js';
 
 /** A text field of the Part Form, with the values that the garage's other parts use as chips. */
 export function SuggestedTextField({ name, label, placeholder }) {
@@ -25,7 +26,7 @@ export function SuggestedTextField({ name, label, placeholder }) {
               label={value}
               variant="surface"
               accessibilityHint={`Fills in ${label}`}
-              onPress={() => setValue(name, value, { shouldDirty: true, shouldValidate: true })}
+              onPress={() => setValue(name, value, USER_EDIT)}
             />
           ))}
         </ChipRow>

@@ -2,11 +2,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { AssigneeField } from '../../components/forms/AssigneeField.js';
 import { ChipField } from '../../components/forms/ChipField.js';
-import { Field } from '../../components/forms/Field.js';
+import { PartLinkField } from '../../components/forms/PartLinkField.js';
 import { RecordFormScreen } from '../../components/forms/RecordFormScreen.js';
-import { SelectBox } from '../../components/forms/SelectBox.js';
 import { TextField } from '../../components/forms/TextField.js';
-import { PartPickerSheet } from '../../components/sheets/PartPickerSheet.js';
 import { EqualColumns } from '../../components/ui/EqualColumns.js';
 import { formatQuantity, joinDetails } from '../../domain/format.js';
 import { listOptions, SHOPPING_STATUS_LABELS } from '../../domain/labels.js';
@@ -16,10 +14,9 @@ import { shoppingItemSchema } from '../../domain/validation/index.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useEditedRecord } from '../../hooks/useEditedRecord.js';
 import { useRecord } from '../../hooks/useRecord.js';
-import { useSheets } from '../../hooks/useSheets.js';
 import { useSubmit } from '../../hooks/useSubmit.js';
 import { useToast } from '../../hooks/useToast.js';
-import { useValidatedForm } from '../../hooks/useValidatedForm.js';
+import { USER_EDIT, useValidatedForm } from '../../hooks/useValidatedForm.js';
 import { useRestock } from './useRestock.js';
 
 /** A new item for a `part` starts with that part's name and shortage. */
@@ -36,30 +33,24 @@ function buildFormValues(item, part) {
 
 function LinkedPartField({ part }) {
   const { getValues, setValue } = useFormContext();
-  const { openSheet } = useSheets();
 
-  async function choosePart() {
-    const choice = await openSheet(PartPickerSheet, { title: 'Link a part' });
-    if (!choice) return;
+  function fillName({ name }) {
     const hasOwnName = !['', part?.name].includes(getValues('name').trim());
-    if (!hasOwnName)
-      setValue('name', choice.part.name, { shouldDirty: true, shouldValidate: true });
-    setValue('partId', choice.part.id, { shouldDirty: true });
+    if (!hasOwnName) setValue('name', name, USER_EDIT);
   }
 
   const hint = part
     ? joinDetails(part.partNumber, `${formatQuantity(part.qtyOnHand)} on hand`)
     : 'A linked item can go into stock once it is bought.';
   return (
-    <Field label="Linked part" hint={hint}>
-      <SelectBox
-        label="Linked part"
-        text={part?.name}
-        placeholder="None"
-        onPress={choosePart}
-        onClear={() => setValue('partId', null, { shouldDirty: true })}
-      />
-    </Field>
+    <PartLinkField
+      label="Linked part"
+      sheetTitle="Link a part"
+      placeholder="None"
+      hint={hint}
+      part={part}
+      onLink={fillName}
+    />
   );
 }
 

@@ -4,12 +4,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { ActionRow } from '../../../components/cards/ActionRow.js';
 import { RowGroup } from '../../../components/cards/Card.js';
 import { DateField } from '../../../components/forms/DateField.js';
-import { Field } from '../../../components/forms/Field.js';
+import { PartLinkField } from '../../../components/forms/PartLinkField.js';
 import { RecordFormScreen } from '../../../components/forms/RecordFormScreen.js';
-import { SelectBox } from '../../../components/forms/SelectBox.js';
 import { SwitchField } from '../../../components/forms/SwitchField.js';
 import { TextField } from '../../../components/forms/TextField.js';
-import { PartPickerSheet } from '../../../components/sheets/PartPickerSheet.js';
 import { Chip, ChipRow } from '../../../components/ui/Chip.js';
 import { EqualColumns } from '../../../components/ui/EqualColumns.js';
 import { Column } from '../../../components/ui/Flex.js';
@@ -23,7 +21,6 @@ import { mergePartValues } from '../../../domain/service/partDrafts.js';
 import { projectStock } from '../../../domain/service/warnings.js';
 import { quantityField, servicePartSchema } from '../../../domain/validation/index.js';
 import { useRecord } from '../../../hooks/useRecord.js';
-import { useSheets } from '../../../hooks/useSheets.js';
 import { useValidatedForm } from '../../../hooks/useValidatedForm.js';
 import { useParsedValue, USER_EDIT } from './formValues.js';
 import { formatMoneyInput, MoneyField } from './MoneyField.js';
@@ -45,27 +42,19 @@ function buildFormValues(draft, entry) {
 
 function InventoryLinkField({ part }) {
   const { setValue } = useFormContext();
-  const { openSheet } = useSheets();
-  const label = 'Inventory part';
 
-  async function choosePart() {
-    const choice = await openSheet(PartPickerSheet, { title: label });
-    if (!choice || choice.part.id === part?.id) return;
-    setValue('partId', choice.part.id, USER_EDIT);
-    setValue('name', choice.part.name, USER_EDIT);
-    if (choice.part.unitCost) setValue('cost', formatMoneyInput(choice.part.unitCost), USER_EDIT);
+  function fillNameAndCost({ name, unitCost }) {
+    setValue('name', name, USER_EDIT);
+    if (unitCost) setValue('cost', formatMoneyInput(unitCost), USER_EDIT);
   }
 
   return (
-    <Field label={label}>
-      <SelectBox
-        label={label}
-        text={part?.name}
-        placeholder="Not linked"
-        onPress={choosePart}
-        onClear={() => setValue('partId', null, USER_EDIT)}
-      />
-    </Field>
+    <PartLinkField
+      label="Inventory part"
+      placeholder="Not linked"
+      part={part}
+      onLink={fillNameAndCost}
+    />
   );
 }
 
