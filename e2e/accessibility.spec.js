@@ -7,7 +7,7 @@ import { waitForStableLayout } from './support/waitForStableLayout.js';
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 // A phone detaches an inactive tab. The preview leaves it in the page, behind the active one.
-const INACTIVE_TAB_SELECTOR = '[aria-hidden="true"][style*="z-index: -1"]';
+const INACTIVE_TAB_SELECTOR = '[style*="z-index: -1"] > [aria-hidden="true"]';
 
 const test = baseTest.extend({
   prepareScenario: [({ server }, use) => use(createScenarioFactory(server)), { scope: 'worker' }],
