@@ -146,6 +146,17 @@ impl<T> Edit<T> {
         self.changes.iter().any(|change| change.field == field)
     }
 
+    /// Takes each change's new value from `saved`, because a link to a missing record is saved as
+    /// null rather than as requested.
+    pub fn reconcile_changes(&mut self, saved: &impl Serialize) -> ApiResult<()> {
+        let saved_json = to_json(saved)?;
+        for change in &mut self.changes {
+            change.new_value = saved_json[&change.field].clone();
+        }
+        self.changes.retain(|change| change.old_value != change.new_value);
+        Ok(())
+    }
+
     /// Adds the changes and any overwrite to `event`. Returns `None` when nothing changed.
     pub fn annotate_event(self, mut event: Event) -> Option<Event> {
         if let Some(conflict) = self.conflict {

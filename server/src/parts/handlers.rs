@@ -67,8 +67,9 @@ async fn update_part(
     let mut write = GarageWrite::begin(&request, Target::Part(id), Role::Editor).await?;
     let Json(patch) = body?;
     let stored = find_part(write.connection(), id).await?;
-    let (mut write, edit) = write.resolve_patch(&stored, patch).await?;
+    let (mut write, mut edit) = write.resolve_patch(&stored, patch).await?;
     let part = save_part(&mut write, id, &edit).await?;
+    edit.reconcile_changes(&part)?;
     let event = part.subject().into_event(Action::Updated, "edited {}");
     write.commit(edit.annotate_event(event), Json(part)).await
 }

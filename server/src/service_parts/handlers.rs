@@ -67,9 +67,10 @@ async fn update_service_part(
     let mut write = GarageWrite::begin(&request, Target::ServicePart(id), Role::Editor).await?;
     let Json(patch) = body?;
     let stored = find_service_part(write.connection(), id).await?;
-    let (mut write, edit) = write.resolve_patch(&stored, patch).await?;
+    let (mut write, mut edit) = write.resolve_patch(&stored, patch).await?;
     let entry = find_entry(write.connection(), stored.service_entry_id).await?;
     let part = save_service_part(&mut write, &stored, &entry, &edit).await?;
+    edit.reconcile_changes(&part)?;
     require_part_name(&part, "name")?;
     record_service_movements(&mut write, entry.id, &[stored], slice::from_ref(&part)).await?;
     let template = format!("edited {{}} in {}", entry.title);

@@ -70,8 +70,9 @@ async fn update_shopping_item(
     let mut write = GarageWrite::begin(&request, Target::ShoppingItem(id), Role::Editor).await?;
     let Json(patch) = body?;
     let stored = find_item(write.connection(), id).await?;
-    let (mut write, edit) = write.resolve_patch(&stored, patch).await?;
+    let (mut write, mut edit) = write.resolve_patch(&stored, patch).await?;
     let item = save_item(&mut write, id, &edit).await?;
+    edit.reconcile_changes(&item)?;
     let event = if edit.has_changed("status") {
         item.subject().into_event(Action::StatusChanged, get_status_template(item.status))
     } else {

@@ -67,6 +67,7 @@ async fn update_task(
     let (mut write, mut edit) = write.resolve_patch(&stored, patch).await?;
     normalize_task(&mut write, &mut edit.values).await?;
     let task = save_task(&mut write, id, &edit).await?;
+    edit.reconcile_changes(&task)?;
     let event = task.subject().into_event(Action::Updated, "edited the task {}");
     write.commit(edit.annotate_event(event), Json(task)).await
 }

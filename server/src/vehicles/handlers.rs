@@ -79,6 +79,7 @@ async fn update_vehicle(
         set_mileage(&mut write, &stored, &edit.values).await?;
     }
     let vehicle = save_vehicle(&mut write, id, &edit).await?;
+    edit.reconcile_changes(&vehicle)?;
     write.commit(describe_edit(edit, &stored, &vehicle), Json(vehicle)).await
 }
 
