@@ -14,6 +14,7 @@ async fn every_creation_is_listed_newest_first() {
             "started the checklist Pre-race tech",
             "added the task Change oil",
             "added Oil filter to the shopping list",
+            "added a photo",
             "created the checklist Pre-race tech",
             "logged Oil change",
             "added the part Oil filter",

@@ -1,22 +1,8 @@
 use std::time::Duration;
 
 use serde_json::json;
-use sqlx::{PgPool, PgTransaction};
 
 use crate::support::{EventStream, JsonExt, TestApp, TestGarage, advance_server_clock, create_id};
-
-/// Blocks every garage write until the returned transaction ends.
-async fn lock_garages(pool: &PgPool) -> PgTransaction<'static> {
-    let mut transaction = pool.begin().await.unwrap();
-    sqlx::raw_sql("SELECT FROM garages FOR UPDATE").execute(&mut *transaction).await.unwrap();
-    transaction
-}
-
-async fn wait_until_a_write_is_blocked(pool: &PgPool) {
-    let query = "SELECT FROM pg_stat_activity
-                 WHERE datname = current_database() AND wait_event_type = 'Lock'";
-    while sqlx::query(query).fetch_optional(pool).await.unwrap().is_none() {}
-}
 
 #[tokio::test]
 async fn health_follows_the_database() {
@@ -36,13 +22,12 @@ async fn health_follows_the_database() {
 #[tokio::test]
 async fn shutdown_ends_streams_and_finishes_a_write_in_flight() {
     let garage = TestGarage::start().await;
-    let pool = &garage.app.state.pool;
     let mut stream = EventStream::open(&garage.admin, &garage.id).await;
-    let lock = lock_garages(pool).await;
+    let lock = garage.lock_garages().await;
     let write = tokio::spawn(
         garage.admin.post(garage.path("/parts"), json!({ "name": "Pads" })).into_future(),
     );
-    wait_until_a_write_is_blocked(pool).await;
+    garage.wait_for_blocked_requests(1).await;
 
     garage.app.state.shutdown.cancel();
 
@@ -55,13 +40,12 @@ async fn shutdown_ends_streams_and_finishes_a_write_in_flight() {
 #[tokio::test]
 async fn timed_out_write_is_rolled_back_and_can_be_retried() {
     let garage = TestGarage::start().await;
-    let pool = &garage.app.state.pool;
     let (path, key) = (garage.path("/parts"), create_id());
     let send_request =
         || garage.admin.post(&path, json!({ "name": "Pads" })).with_idempotency_key(&key);
-    let lock = lock_garages(pool).await;
+    let lock = garage.lock_garages().await;
     let write = tokio::spawn(send_request().into_future());
-    wait_until_a_write_is_blocked(pool).await;
+    garage.wait_for_blocked_requests(1).await;
 
     advance_server_clock(Duration::from_secs(31)).await;
 

@@ -105,7 +105,7 @@ async fn invalid_specs_are_refused() {
 async fn cover_photo_must_belong_to_the_vehicle() {
     let garage = TestGarage::start().await;
     let (vehicle_id, other_id) = (garage.add_vehicle().await, garage.add_vehicle().await);
-    let body = json!({ "coverPhotoId": garage.insert_photo_row(&vehicle_id).await });
+    let body = json!({ "coverPhotoId": garage.upload_photo(&vehicle_id).await.id() });
 
     let vehicle = garage.update_record(format!("/vehicles/{vehicle_id}"), body.clone()).await;
     let other_vehicle = garage.update_record(format!("/vehicles/{other_id}"), body.clone()).await;

@@ -39,7 +39,7 @@ impl TestGarage {
         let template = add_record(self.path("/checklist-templates"), template_body).await;
         let runs_path = format!("/vehicles/{vehicle}/checklist-runs");
         RecordIds {
-            photo: self.insert_photo_row(&vehicle).await,
+            photo: self.upload_photo(&vehicle).await.id().to_owned(),
             entry: entry.id().to_owned(),
             service_part: entry["parts"][0].id().to_owned(),
             item: add_record(self.path("/shopping-items"), item_body).await,
@@ -49,22 +49,5 @@ impl TestGarage {
             part,
             template,
         }
-    }
-
-    /// Inserts a photo that has no file, and returns its id.
-    pub async fn insert_photo_row(&self, vehicle_id: &str) -> String {
-        sqlx::query_scalar(
-            "INSERT INTO photos (
-                 id, garage_id, vehicle_id, storage_key, width, height, taken_at, uploaded_by,
-                 created_at, edited_at, edited_by
-             )
-             SELECT gen_random_uuid(), garage_id, id, gen_random_uuid(), 4, 3, now(), edited_by,
-                    now(), now(), edited_by
-             FROM vehicles WHERE id = $1::uuid RETURNING id::text",
-        )
-        .bind(vehicle_id)
-        .fetch_one(&self.app.state.pool)
-        .await
-        .unwrap()
     }
 }
