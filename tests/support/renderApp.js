@@ -70,12 +70,18 @@ export async function renderApp({ session = 'inGarage', initialUrl, ...garageOpt
   if (initialUrl) device.controls.openLink(initialUrl);
   await launchApp(device);
 
+  const listServerRecords = (collection) =>
+    listRecords(memoryApi.getReplica(GARAGE_ID), collection);
+
   return {
     account: ACCOUNT,
     device,
     memoryApi,
     user: userEvent.setup(),
-    listServerRecords: (collection) => listRecords(memoryApi.getReplica(GARAGE_ID), collection),
+    listServerRecords,
+    /** Waits until the server's `collection` matches the array `expectedRecords`. */
+    expectServerRecords: (collection, expectedRecords) =>
+      waitFor(() => expect(listServerRecords(collection)).toMatchObject(expectedRecords)),
     submitRemotely: (type, payload) =>
       act(async () => memoryApi.submitAs(USER_ID, GARAGE_ID, type, payload)),
     openLink: (url) => act(async () => device.controls.openLink(url)),
@@ -85,6 +91,12 @@ export async function renderApp({ session = 'inGarage', initialUrl, ...garageOpt
         memoryApi.setReachable(!isEnabled);
         device.controls.setConnected(!isEnabled);
       }),
+
+    failStorageWrites() {
+      for (const method of ['setItem', 'multiSet']) {
+        jest.spyOn(device.storage, method).mockRejectedValue(new Error('database or disk is full'));
+      }
+    },
 
     async pickDate(value) {
       const picker = await screen.findByTestId(DATE_PICKER_TEST_ID);

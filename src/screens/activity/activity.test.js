@@ -41,6 +41,7 @@ test('opening the feed clears the mark for new events', async () => {
 
 test('the feed is readable after a restart without a connection', async () => {
   const app = await openFeed();
+  await screen.findByText('Sam added Bleed brakes');
   await app.setAirplaneMode(true);
   await app.restartApp();
 

@@ -63,11 +63,7 @@ test('steps are reordered', async () => {
 
   await pressButtons(/2 steps/, 'Edit checklist', 'Reorder', 'Move Belts down', 'Save');
 
-  await waitFor(() =>
-    expect(app.listServerRecords('checklistTemplates')).toMatchObject([
-      { items: ['Radio', 'Belts'] },
-    ]),
-  );
+  await app.expectServerRecords('checklistTemplates', [{ items: ['Radio', 'Belts'] }]);
 });
 
 test('deleting a template keeps its runs', async () => {
@@ -75,11 +71,7 @@ test('deleting a template keeps its runs', async () => {
 
   await pressButtons(/2 steps/, 'More', 'Delete checklist', 'Delete');
 
-  await waitFor(() =>
-    expect(app.listServerRecords('checklistRuns')).toMatchObject([
-      { name: 'Grid', templateId: null },
-    ]),
-  );
+  await app.expectServerRecords('checklistRuns', [{ name: 'Grid', templateId: null }]);
 });
 
 test('an Editor can start a template but not change it', async () => {

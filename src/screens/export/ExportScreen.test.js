@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPhoto, buildVehicle } from '../../../tests/support/builders.js';
 import { listSheetNames, listSheetRows, readWorkbook } from '../../../tests/support/readReports.js';
@@ -26,7 +26,7 @@ async function openExport(options) {
   return { ...app, exportFile, sharedFiles: app.device.controls.sharedFiles };
 }
 
-/** Starts an export and resolves, while its file is being saved, to a function that lets it go on. */
+/** Starts an export and resolves, while its file is being saved, to a function that resumes it. */
 async function startPausedExport(app) {
   let finishSave;
   jest
@@ -191,8 +191,8 @@ test('the report can be shared again after the share sheet fails', async () => {
 
   await pressButtons('Share');
 
+  await waitFor(() => expect(app.sharedFiles).toHaveLength(1));
   expect(screen.queryByRole('alert')).toBeNull();
-  expect(app.sharedFiles).toHaveLength(1);
 });
 
 test('says so when a teammate deletes the chosen vehicle', async () => {

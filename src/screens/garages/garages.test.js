@@ -42,6 +42,7 @@ test('accepting an invitation opens its garage', async () => {
 
 test('declining an invitation removes it', async () => {
   await renderWithInvitation();
+  await screen.findByText('Night Shift');
 
   await pressButtons('Decline');
 

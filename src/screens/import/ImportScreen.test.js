@@ -20,26 +20,22 @@ async function openImport(parts = []) {
     await pressButtons('Choose CSV file');
   }
 
-  function expectServerParts(expectedParts) {
-    return waitFor(async () =>
-      expect(await app.listServerRecords('parts')).toMatchObject(expectedParts),
-    );
-  }
-
   await openTab('Parts');
   await pressButtons('Import parts');
-  return { ...app, chooseFile, expectServerParts };
+  return { ...app, chooseFile };
 }
 
 test('updates an existing part with the cells that are not blank', async () => {
-  const { chooseFile, expectServerParts } = await openImport([rotor]);
+  const { chooseFile, expectServerRecords } = await openImport([rotor]);
   await chooseFile('name,part_number,qty,location\nFront rotor,BR-1,6,\nStuds,,a few,');
 
   await pressButtons('Import 1 part');
 
   expect(await screen.findByText('1 imported, 1 skipped')).toBeOnTheScreen();
   expect(screen.getByText('Row 3 · Studs')).toBeOnTheScreen();
-  await expectServerParts([{ name: 'Front rotor', qtyOnHand: '6', location: 'Shelf A' }]);
+  await expectServerRecords('parts', [
+    { name: 'Front rotor', qtyOnHand: '6', location: 'Shelf A' },
+  ]);
 });
 
 test('skips existing part numbers on request', async () => {
@@ -53,13 +49,13 @@ test('skips existing part numbers on request', async () => {
 });
 
 test('asks for a name column that it does not recognize', async () => {
-  const { chooseFile, expectServerParts } = await openImport();
+  const { chooseFile, expectServerRecords } = await openImport();
   await chooseFile('Bezeichnung;Qty\nÖlfilter;2');
   await screen.findByText('Choose the column for Name.');
 
   await pressButtons('Name: Choose a column', 'Bezeichnung', 'Import 1 part');
 
-  await expectServerParts([{ name: 'Ölfilter', qtyOnHand: '2' }]);
+  await expectServerRecords('parts', [{ name: 'Ölfilter', qtyOnHand: '2' }]);
 });
 
 test('keeps the first row of a file without column names', async () => {
@@ -93,10 +89,9 @@ test('refuses an oversized file without reading it', async () => {
 });
 
 test('keeps the preview when the phone cannot store the import', async () => {
-  const { device, chooseFile } = await openImport();
+  const { chooseFile, failStorageWrites } = await openImport();
   await chooseFile('name\nRotor');
-  jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
-  jest.spyOn(device.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
+  failStorageWrites();
 
   await pressButtons('Import 1 part');
 

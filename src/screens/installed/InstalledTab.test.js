@@ -74,9 +74,15 @@ test('"+" opens the service form at the part picker', async () => {
   expect(await screen.findByRole('button', { name: 'Edit Front hubs' })).toBeOnTheScreen();
 });
 
-test('a Viewer has no "+", and a part opens its entry', async () => {
+test('a Viewer has no "+"', async () => {
   await openInstalledParts({ role: 'viewer' });
+
+  expect(await screen.findByText('Front hubs × 2')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add installed part' })).toBeNull();
+});
+
+test('for a Viewer, a part opens its entry', async () => {
+  await openInstalledParts({ role: 'viewer' });
 
   await pressButtons(/Oil filter/);
 

@@ -15,8 +15,8 @@ async function openForm(...buttonNames) {
 }
 
 async function expectServerPart(app, fields) {
-  await waitFor(async () =>
-    expect(await app.listServerRecords('parts')).toContainEqual(expect.objectContaining(fields)),
+  await waitFor(() =>
+    expect(app.listServerRecords('parts')).toContainEqual(expect.objectContaining(fields)),
   );
 }
 
@@ -35,7 +35,7 @@ test('saves a part with a decimal comma and a suggested brand', async () => {
   });
 });
 
-test('shows each fault under its field', async () => {
+test('shows each validation error under its field', async () => {
   await openForm('Add part');
 
   await fillFields({ Minimum: 'two' });

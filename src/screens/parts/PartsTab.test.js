@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPart, buildShoppingItem, buildVehicle } from '../../../tests/support/builders.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
@@ -31,7 +31,7 @@ const belt = buildPart({
   vehicleId: otherVehicle.id,
 });
 
-async function renderPartsTab({ role = 'editor', ...records } = {}) {
+async function openParts({ role = 'editor', ...records } = {}) {
   const app = await renderApp({
     role,
     records: { vehicles: [vehicle, otherVehicle], parts: [rotor, oil, belt], ...records },
@@ -41,7 +41,7 @@ async function renderPartsTab({ role = 'editor', ...records } = {}) {
 }
 
 test('shows each part against its minimum, and the cost to restock', async () => {
-  await renderPartsTab();
+  await openParts();
 
   expect(screen.getByText('120-45061 · Shelf A')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 on hand, minimum 4')).toBeOnTheScreen();
@@ -50,7 +50,7 @@ test('shows each part against its minimum, and the cost to restock', async () =>
 });
 
 test('shows what is still short after an order', async () => {
-  await renderPartsTab({
+  await openParts({
     shoppingItems: [buildShoppingItem({ partId: rotor.id, qty: '2', status: 'ordered' })],
   });
 
@@ -60,22 +60,20 @@ test('shows what is still short after an order', async () => {
 });
 
 test('adds the exact shortage of each needed part to shopping, once', async () => {
-  const app = await renderPartsTab({ parts: [oil, belt] });
+  const app = await openParts({ parts: [oil, belt] });
 
   await pressButtons('Add needed to shopping');
   await screen.findByText('1 item added to shopping');
   await pressButtons('Add needed to shopping');
 
-  expect(screen.getByText('Every needed part is already on the shopping list')).toBeOnTheScreen();
-  await waitFor(async () =>
-    expect(await app.listServerRecords('shoppingItems')).toMatchObject([
-      { name: 'Gear oil', qty: '1.3' },
-    ]),
-  );
+  expect(
+    await screen.findByText('Every needed part is already on the shopping list'),
+  ).toBeOnTheScreen();
+  await app.expectServerRecords('shoppingItems', [{ name: 'Gear oil', qty: '1.3' }]);
 });
 
 test('names a search with no match and clears it', async () => {
-  const { user } = await renderPartsTab();
+  const { user } = await openParts();
   await pressControl('radio', 'Needed 2');
   await user.type(screen.getByLabelText('Name, part number, location'), 'belt');
   expect(screen.getByText('Nothing found for “belt” · Needed.')).toBeOnTheScreen();
@@ -86,7 +84,7 @@ test('names a search with no match and clears it', async () => {
 });
 
 test('lists a vehicle’s parts before the parts for any vehicle', async () => {
-  await renderPartsTab();
+  await openParts();
 
   await pressButtons('Vehicle', 'Blue Streak');
 
@@ -98,7 +96,7 @@ test('lists a vehicle’s parts before the parts for any vehicle', async () => {
 });
 
 test('groups by location', async () => {
-  await renderPartsTab();
+  await openParts();
 
   await pressButtons('By category', 'By location');
 
@@ -107,7 +105,7 @@ test('groups by location', async () => {
 });
 
 test('gives a Viewer no write control', async () => {
-  await renderPartsTab({ role: 'viewer' });
+  await openParts({ role: 'viewer' });
 
   expect(screen.getByText('2 parts below minimum')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Add|^Import/ })).toBeNull();

@@ -84,8 +84,7 @@ describe('a pending change', () => {
   test('is never sent after it is discarded', async () => {
     const app = await openWithPendingChange(addTask);
 
-    await pressButtons('Discard Add task: Bleed brakes');
-    await pressButtons('Discard change');
+    await pressButtons('Discard Add task: Bleed brakes', 'Discard change');
     await screen.findByText('Nothing to send');
     await app.setAirplaneMode(false);
 
@@ -96,8 +95,7 @@ describe('a pending change', () => {
   test('stays when the question to discard it is cancelled', async () => {
     await openWithPendingChange(addTask);
 
-    await pressButtons('Discard Add task: Bleed brakes');
-    await pressButtons('Cancel');
+    await pressButtons('Discard Add task: Bleed brakes', 'Cancel');
 
     expect(screen.getByText('Waiting to send · 1')).toBeOnTheScreen();
   });
@@ -136,18 +134,17 @@ describe('a rejected change', () => {
     expect(app.listServerRecords('tasks')).toMatchObject([{ notes: 'Rear left first' }]);
   });
 
-  test('goes after Dismiss is confirmed', async () => {
+  test('is removed after Dismiss is confirmed', async () => {
     await openWithRejectedChange(addTask);
 
-    await pressButtons('Dismiss');
-    await pressButtons('Dismiss change');
+    await pressButtons('Dismiss', 'Dismiss change');
 
     expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
   });
 
   test('stays listed, with a message, when Retry cannot be stored', async () => {
     const app = await openWithRejectedChange(addTask);
-    jest.spyOn(app.device.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
+    app.failStorageWrites();
 
     await pressButtons('Retry');
 

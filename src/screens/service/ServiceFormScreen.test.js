@@ -146,9 +146,7 @@ test('"Also completes" completes a ticked task and links it to the entry', async
 
 test('a failed save keeps the form open and says why', async () => {
   const app = await openFormWithFilter();
-  ['setItem', 'multiSet'].forEach((method) =>
-    jest.spyOn(app.device.storage, method).mockRejectedValue(new Error('database or disk is full')),
-  );
+  app.failStorageWrites();
 
   await pressButtons('Save');
 

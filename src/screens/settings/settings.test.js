@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMember } from '../../../tests/support/builders.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
@@ -17,9 +17,7 @@ test('a new display name reaches the team', async () => {
   await fillFields({ 'Your name': 'Dana W.' });
   await pressButtons('Save');
 
-  await waitFor(() =>
-    expect(app.listServerRecords('members')).toMatchObject([{ displayName: 'Dana W.' }]),
-  );
+  await app.expectServerRecords('members', [{ displayName: 'Dana W.' }]);
 });
 
 test('a wrong current password is named as the cause', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMember, buildPart, buildShoppingItem } from '../../../tests/support/builders.js';
 import { renderApp } from '../../../tests/support/renderApp.js';
@@ -17,13 +17,7 @@ async function openShopping(shoppingItems, options) {
     ...options,
   });
   await openTab('Shopping');
-  return {
-    ...app,
-    expectServerRecords: (collection, expectedRecords) =>
-      waitFor(async () =>
-        expect(await app.listServerRecords(collection)).toMatchObject(expectedRecords),
-      ),
-  };
+  return app;
 }
 
 test('adds a typed line and links it to the part of that name', async () => {

@@ -32,9 +32,7 @@ test('one line adds a task', async () => {
   await fillFields({ 'Add a task': ' Order decals ' });
   await pressButtons('Add');
 
-  await waitFor(() =>
-    expect(app.listServerRecords('tasks')).toMatchObject([{ title: 'Order decals' }]),
-  );
+  await app.expectServerRecords('tasks', [{ title: 'Order decals' }]);
   expect(screen.getByLabelText('Add a task')).toHaveDisplayValue('');
 });
 
@@ -59,11 +57,9 @@ test('the form saves priority, assignee, due date and repeat', async () => {
   await app.pickDate('2030-12-31');
   await pressButtons('Save');
 
-  await waitFor(() =>
-    expect(app.listServerRecords('tasks')).toMatchObject([
-      { priority: 'high', assigneeId: member.userId, dueDate: '2030-12-31', repeatMonths: 24 },
-    ]),
-  );
+  await app.expectServerRecords('tasks', [
+    { priority: 'high', assigneeId: member.userId, dueDate: '2030-12-31', repeatMonths: 24 },
+  ]);
 });
 
 test('a Viewer is not offered as an assignee', async () => {
@@ -105,9 +101,7 @@ test('Undo after completing a repeating task leaves only that task open', async 
 
   await pressButtons('Undo');
 
-  await waitFor(() =>
-    expect(app.listServerRecords('tasks')).toMatchObject([{ id: task.id, completedAt: null }]),
-  );
+  await app.expectServerRecords('tasks', [{ id: task.id, completedAt: null }]);
 });
 
 test('a task is reopened from the Done list', async () => {
@@ -116,9 +110,7 @@ test('a task is reopened from the Done list', async () => {
   await pressControl('radio', 'Done');
   await pressControl('checkbox', 'Bleed brakes');
 
-  await waitFor(() =>
-    expect(app.listServerRecords('tasks')).toMatchObject([{ completedAt: null }]),
-  );
+  await app.expectServerRecords('tasks', [{ completedAt: null }]);
 });
 
 test('missing parts go to shopping once', async () => {
@@ -126,11 +118,7 @@ test('missing parts go to shopping once', async () => {
 
   await pressButtons('Add missing to shopping');
 
-  await waitFor(() =>
-    expect(app.listServerRecords('shoppingItems')).toMatchObject([
-      { name: 'Front rotor', qty: '3' },
-    ]),
-  );
+  await app.expectServerRecords('shoppingItems', [{ name: 'Front rotor', qty: '3' }]);
   expect(screen.queryByRole('button', { name: 'Add missing to shopping' })).toBeNull();
 });
 
@@ -147,7 +135,7 @@ test('a task is deleted from its screen', async () => {
 
   await pressButtons(/Bleed brakes/, 'Delete task', 'Delete');
 
-  await waitFor(() => expect(app.listServerRecords('tasks')).toEqual([]));
+  await app.expectServerRecords('tasks', []);
 });
 
 test('a Viewer sees tasks without a write control', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildPart,
@@ -25,17 +25,15 @@ async function fillNewVehicle(fields) {
   return app;
 }
 
-function expectStoredVehicle(app, expected) {
-  return waitFor(() => expect(app.listServerRecords('vehicles')).toMatchObject([expected]));
-}
-
 describe('the vehicle form', () => {
   test('saves a 1972 car with a chassis number and no VIN', async () => {
     const app = await fillNewVehicle({ 'Chassis number': 'HLS30-56789' });
 
     await pressButtons('Save');
 
-    await expectStoredVehicle(app, { chassisNumber: 'HLS30-56789', vin: null, mileage: 88000 });
+    await app.expectServerRecords('vehicles', [
+      { chassisNumber: 'HLS30-56789', vin: null, mileage: 88000 },
+    ]);
   });
 
   test('saves the livery and the unit', async () => {
@@ -45,18 +43,19 @@ describe('the vehicle form', () => {
     await pressControl('radio', 'Red');
     await pressButtons('Counted in: Miles', 'Hours', 'Save');
 
-    await expectStoredVehicle(app, {
-      raceNumber: '46',
-      bodyStyle: 'hatchback',
-      paintColor: '#C8402F',
-      mileageUnit: 'h',
-    });
+    await app.expectServerRecords('vehicles', [
+      {
+        raceNumber: '46',
+        bodyStyle: 'hatchback',
+        paintColor: '#C8402F',
+        mileageUnit: 'h',
+      },
+    ]);
   });
 
   test('stays open with a message when storage fails', async () => {
     const app = await fillNewVehicle();
-    jest.spyOn(app.device.storage, 'setItem').mockRejectedValue(new Error('disk full'));
-    jest.spyOn(app.device.storage, 'multiSet').mockRejectedValue(new Error('disk full'));
+    app.failStorageWrites();
 
     await pressButtons('Save');
 
@@ -95,7 +94,9 @@ describe('the specs form', () => {
     await fillFields({ 'Spec 2 name': '2' });
     await pressButtons('Save');
 
-    await expectStoredVehicle(app, { specOrder: ['Engine', '2'], specs: { 2: '5W-30' } });
+    await app.expectServerRecords('vehicles', [
+      { specOrder: ['Engine', '2'], specs: { 2: '5W-30' } },
+    ]);
   });
 
   test('reorders specs', async () => {
@@ -103,7 +104,7 @@ describe('the specs form', () => {
 
     await pressButtons('Edit specs', 'Reorder', 'Move Oil up', 'Save');
 
-    await expectStoredVehicle(app, { specOrder: ['Oil', 'Engine'] });
+    await app.expectServerRecords('vehicles', [{ specOrder: ['Oil', 'Engine'] }]);
   });
 
   test('removes a spec', async () => {
@@ -111,7 +112,7 @@ describe('the specs form', () => {
 
     await pressButtons('Edit specs', 'Remove spec 1', 'Save');
 
-    await expectStoredVehicle(app, { specOrder: ['Oil'] });
+    await app.expectServerRecords('vehicles', [{ specOrder: ['Oil'] }]);
   });
 });
 
@@ -126,7 +127,7 @@ test('a reading below a service entry warns, then takes effect', async () => {
   expect(screen.getByText(/This is lower than 1 service entry/)).toBeOnTheScreen();
   await pressButtons('Save');
 
-  await expectStoredVehicle(app, { mileage: 100 });
+  await app.expectServerRecords('vehicles', [{ mileage: 100 }]);
 });
 
 test('an archived vehicle leaves the switcher and is listed apart', async () => {
@@ -143,7 +144,7 @@ test('an archived vehicle can be restored', async () => {
 
   await pressButtons('Restore');
 
-  await expectStoredVehicle(app, { archived: false });
+  await app.expectServerRecords('vehicles', [{ archived: false }]);
 });
 
 test('deleting a vehicle first names what goes with it', async () => {

@@ -26,7 +26,7 @@ async function pickPhotos(app, photos) {
   await pressButtons('Choose from library');
 }
 
-test('a camera photo is resized to 2048 px and saved with its caption, as the cover', async () => {
+test('a camera photo is saved with its caption, as the cover', async () => {
   const app = await openAddPhotos();
 
   await pressButtons('Take a photo', 'Take photo');
@@ -38,6 +38,14 @@ test('a camera photo is resized to 2048 px and saved with its caption, as the co
   await app.expectServerRecords('vehicles', [
     { coverPhotoId: app.listServerRecords('photos')[0].id },
   ]);
+});
+
+test('a camera photo is resized to a long edge of 2048 px', async () => {
+  const app = await openAddPhotos();
+
+  await pressButtons('Take a photo', 'Take photo', 'Save 1 photo');
+
+  await screen.findByText('1 of 50');
   expect(app.device.images.cropAndResize.mock.lastCall[1].size).toEqual({
     width: 2048,
     height: 1536,
