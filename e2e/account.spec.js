@@ -1,5 +1,11 @@
 import { addMember, createUniqueEmail } from '../tests/support/accounts.js';
-import { fillFields, getButton, getControl, tapButtons } from './support/controls.js';
+import {
+  fillFields,
+  getButton,
+  getControl,
+  tapButtons,
+  waitForHeading,
+} from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 async function requestMagicLink(page, server, email) {
@@ -41,6 +47,7 @@ test('a user who forgot the password gets in by a link from a cold start and set
 
 test('changing the password signs out another phone', async ({ page, garage, openPhone }) => {
   const otherPhone = await openPhone({ account: garage.admin, garageId: garage.id });
+  await waitForHeading(otherPhone.page, 'Room for a car');
 
   await tapButtons(page, 'Account', 'Settings', 'Change password');
   await fillFields(page, {

@@ -1,6 +1,7 @@
 import { chooseCsvFile } from './support/chooseCsvFile.js';
 import { openTab, tapButtons } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { createVehicle, listRecords } from './support/records.js';
 
 async function openPartsImport(page) {
   await openTab(page, 'Parts');
@@ -32,7 +33,7 @@ test('Acceptance check 6: the report counts 8 imported rows and names the 2 skip
   await expect(page.getByRole('heading', { name: '8 imported, 2 skipped' })).toBeVisible();
   await expect(page.getByText('Row 4 · Wheel studs')).toBeVisible();
   await expect(page.getByText('Row 9 · Fuel filter')).toBeVisible();
-  await expect.poll(() => garage.api.get(`/garages/${garage.id}/parts`)).toHaveLength(8);
+  await expect.poll(() => listRecords(garage, 'parts')).toHaveLength(8);
 });
 
 test('an offline import survives a restart and syncs as one feed event', async ({
@@ -54,11 +55,11 @@ test('an offline import survives a restart and syncs as one feed event', async (
   await phone.setAirplaneMode(false);
 
   await expect
-    .poll(() => garage.api.get(`/garages/${garage.id}/parts`))
+    .poll(() => listRecords(garage, 'parts'))
     .toContainEqual(
       expect.objectContaining({ name: 'Ölfilter', qtyOnHand: '2', unitCost: '12.5' }),
     );
-  const events = await garage.api.get(`/garages/${garage.id}/feed`);
+  const events = await listRecords(garage, 'feed');
   expect(events.filter((event) => event.entity === 'part')).toHaveLength(1);
 });
 
@@ -78,9 +79,7 @@ test('a file of 2,000 rows is imported once, even after a double tap', async ({
 
   await expect(page.getByRole('button', { name: 'Offline · 1 change pending' })).toBeVisible();
   await phone.setAirplaneMode(false);
-  await expect
-    .poll(async () => (await garage.api.get(`/garages/${garage.id}/parts`)).length)
-    .toBe(2000);
+  await expect.poll(async () => (await listRecords(garage, 'parts')).length).toBe(2000);
 });
 
 test('the shared template imports as it is', async ({ page, phone }) => {
@@ -100,12 +99,7 @@ test('service history is imported after one question about its dates', async ({
   phone,
   garage,
 }) => {
-  const vehicle = await garage.api.post(`/garages/${garage.id}/vehicles`, {
-    year: 1999,
-    make: 'Mazda',
-    model: 'Miata',
-    mileage: 150000,
-  });
+  const vehicle = await createVehicle(garage);
   await tapButtons(page, /1999 Mazda Miata/);
   await openTab(page, 'Service History');
   await tapButtons(page, 'Import history');

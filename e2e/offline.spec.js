@@ -1,9 +1,8 @@
 import { expect, test } from './support/fixtures.js';
-import { createMiata, fillServiceForm, logService } from './support/offlineChanges.js';
+import { fillServiceForm, getSyncBanner, logService } from './support/offlineChanges.js';
+import { createMiata, openVehicleTab } from './support/vehicleScreens.js';
 
 const getPendingBanner = (page) => page.getByRole('button', { name: 'Offline · 1 change pending' });
-const getAnyBanner = (page) =>
-  page.getByRole('button', { name: /^Offline|changes? (pending|not saved)/ });
 
 /** Resolves, once the phone shows the new vehicle, to a function that lists its entries' titles. */
 async function addVehicle(garage, page) {
@@ -27,7 +26,7 @@ test('Acceptance check 9: an entry made in airplane mode is pending, then syncs'
 
   await phone.setAirplaneMode(false);
   await expect.poll(listServerEntries).toEqual(['Bleed brakes']);
-  await expect(getAnyBanner(page)).toBeHidden();
+  await expect(getSyncBanner(page)).toBeHidden();
 });
 
 test('Acceptance check 9: the pending entry survives a restart while offline', async ({
@@ -42,15 +41,14 @@ test('Acceptance check 9: the pending entry survives a restart while offline', a
 
   await phone.restartApp();
   await expect(getPendingBanner(page)).toBeVisible();
-  await page.getByRole('button', { name: /Blue Streak/ }).click();
-  await page.getByRole('tab', { name: 'Service History' }).click();
+  await openVehicleTab(page, 'Service History');
   const entryRow = page.getByRole('button', { name: /Bleed brakes/ });
   await expect(entryRow).toContainText('Pending');
 
   await phone.setAirplaneMode(false);
   await expect(entryRow).not.toContainText('Pending');
-  await expect(getAnyBanner(page)).toBeHidden();
-  expect(await listServerEntries()).toEqual(['Bleed brakes']);
+  await expect(getSyncBanner(page)).toBeHidden();
+  await expect.poll(listServerEntries).toEqual(['Bleed brakes']);
 });
 
 test('a rejected entry keeps what was typed, and Retry saves it', async ({
@@ -76,7 +74,7 @@ test('a rejected entry keeps what was typed, and Retry saves it', async ({
   await setRole('editor');
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('heading', { name: 'Nothing to send' })).toBeVisible();
-  expect(await listServerEntries()).toEqual(['Bleed brakes']);
+  await expect.poll(listServerEntries).toEqual(['Bleed brakes']);
 });
 
 test('behind a captive portal an entry stays pending, then syncs by itself', async ({
@@ -94,10 +92,10 @@ test('behind a captive portal an entry stays pending, then syncs by itself', asy
 
   await page.unrouteAll();
   await expect.poll(listServerEntries).toEqual(['Bleed brakes']);
-  await expect(getAnyBanner(page)).toBeHidden();
+  await expect(getSyncBanner(page)).toBeHidden();
 });
 
-test('tapping Save twice queues one entry', async ({ page, phone, garage }) => {
+test('two taps on Save within one frame queue one entry', async ({ page, phone, garage }) => {
   await addVehicle(garage, page);
   await phone.setAirplaneMode(true);
   await fillServiceForm(page, 'Bleed brakes');
@@ -107,7 +105,7 @@ test('tapping Save twice queues one entry', async ({ page, phone, garage }) => {
     button.click();
   });
 
-  await expect(getAnyBanner(page)).toContainText('pending');
+  await expect(getSyncBanner(page)).toContainText('pending');
   await phone.restartApp();
   await expect(getPendingBanner(page)).toBeVisible();
 });

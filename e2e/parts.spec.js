@@ -1,5 +1,7 @@
 import { fillFields, openTab, tapButtons } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { syncQueuedRequest } from './support/offlineChanges.js';
+import { createRecord, createVehicle, listRecords } from './support/records.js';
 
 const ROTOR = { name: 'Front rotor', qtyOnHand: 1, minQty: 4 };
 
@@ -12,7 +14,7 @@ test('Acceptance check 5: a needed part goes on the shopping list once', async (
   page,
   garage,
 }) => {
-  const part = await garage.api.post(`/garages/${garage.id}/parts`, ROTOR);
+  const part = await createRecord(garage, 'parts', ROTOR);
   await openTab(page, 'Parts');
 
   await tapButtons(page, 'Add needed to shopping');
@@ -23,7 +25,7 @@ test('Acceptance check 5: a needed part goes on the shopping list once', async (
   await openTab(page, 'Shopping');
   await expect(page.getByText('Front rotor × 3')).toHaveCount(1);
   await expect
-    .poll(() => garage.api.get(`/garages/${garage.id}/shopping-items`))
+    .poll(() => listRecords(garage, 'shopping-items'))
     .toMatchObject([{ partId: part.id, qty: '3', status: 'needed' }]);
 });
 
@@ -32,7 +34,7 @@ test('two members who add needed parts offline create one item', async ({
   garage,
   openMemberPhone,
 }) => {
-  await garage.api.post(`/garages/${garage.id}/parts`, ROTOR);
+  await createRecord(garage, 'parts', ROTOR);
   const phones = [phone, await openMemberPhone({ role: 'editor' })];
   for (const memberPhone of phones) {
     await openTab(memberPhone.page, 'Parts');
@@ -42,18 +44,13 @@ test('two members who add needed parts offline create one item', async ({
     await expect(memberPhone.page.getByRole('button', { name: /1 change pending/ })).toBeVisible();
   }
 
-  for (const memberPhone of phones) {
-    await memberPhone.setAirplaneMode(false);
-    await expect(memberPhone.page.getByRole('button', { name: /1 change/ })).toBeHidden();
-  }
+  for (const memberPhone of phones) await syncQueuedRequest(memberPhone, '/add-needed');
 
-  expect(await garage.api.get(`/garages/${garage.id}/shopping-items`)).toMatchObject([
-    { qty: '3' },
-  ]);
+  expect(await listRecords(garage, 'shopping-items')).toMatchObject([{ qty: '3' }]);
 });
 
 test('a new part is found by its number without hyphens', async ({ page, garage }) => {
-  await garage.api.post(`/garages/${garage.id}/parts`, ROTOR);
+  await createRecord(garage, 'parts', ROTOR);
   await openTab(page, 'Parts');
   await expect(page.getByText('Front rotor')).toBeVisible();
   await tapButtons(page, 'Add part');
@@ -70,14 +67,14 @@ test('a new part is found by its number without hyphens', async ({ page, garage 
   await expect(page.getByText('Front rotor')).toBeHidden();
   await expect(page.getByRole('button', { name: /Oil filter.*3 on hand/ })).toBeVisible();
   await expect
-    .poll(() => garage.api.get(`/garages/${garage.id}/parts`))
+    .poll(() => listRecords(garage, 'parts'))
     .toContainEqual(
       expect.objectContaining({ name: 'Oil filter', qtyOnHand: '3', unitCost: '15.65' }),
     );
 });
 
 test('the stock buttons and a recount are recorded as movements', async ({ page, garage }) => {
-  const part = await garage.api.post(`/garages/${garage.id}/parts`, ROTOR);
+  const part = await createRecord(garage, 'parts', ROTOR);
   await openRotor(page);
 
   await page.getByRole('button', { name: 'Increase stock' }).click({ clickCount: 3 });
@@ -94,13 +91,8 @@ test('the stock buttons and a recount are recorded as movements', async ({ page,
 });
 
 test('"Use on a car" logs a service that takes the part from stock', async ({ page, garage }) => {
-  await garage.api.post(`/garages/${garage.id}/vehicles`, {
-    year: 1999,
-    make: 'Mazda',
-    model: 'Miata',
-    mileage: 150000,
-  });
-  const part = await garage.api.post(`/garages/${garage.id}/parts`, ROTOR);
+  await createVehicle(garage);
+  const part = await createRecord(garage, 'parts', ROTOR);
   await openRotor(page);
 
   await tapButtons(page, 'Use on a car', 'Save');

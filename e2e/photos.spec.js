@@ -95,7 +95,7 @@ test('a camera photo is cropped by dragging a corner', async ({ page, garage }) 
   await expect.poll(listPhotos).toMatchObject([{ width: 410, height: 2048 }]);
 });
 
-test('an upload shows its progress until the server answers', async ({ page, phone, garage }) => {
+test('an upload shows its progress until the server responds', async ({ page, phone, garage }) => {
   const { vehiclePath } = await seedGallery(garage);
   const heldRoutes = [];
   await page.route(`${phone.apiUrl}${vehiclePath}/photos`, (route) => heldRoutes.push(route));

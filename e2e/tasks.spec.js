@@ -1,19 +1,11 @@
 import { fillFields, getButton, getControl, openTab, tapButtons } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-
-const createRecord = (garage, resource, fields) =>
-  garage.api.post(`/garages/${garage.id}/${resource}`, fields);
-const createVehicle = (garage) =>
-  createRecord(garage, 'vehicles', { year: 1999, make: 'Mazda', model: 'Miata', mileage: 150000 });
+import { getSyncBanner, syncQueuedRequest } from './support/offlineChanges.js';
+import { createRecord, createVehicle, listRecords } from './support/records.js';
 
 async function listOpenTasks(garage) {
-  const tasks = await garage.api.get(`/garages/${garage.id}/tasks`);
+  const tasks = await listRecords(garage, 'tasks');
   return tasks.filter(({ completedAt }) => !completedAt);
-}
-
-async function reconnectPhone(phone) {
-  await phone.setAirplaneMode(false);
-  await expect(getButton(phone.page, /Offline|pending|not saved/)).toBeHidden();
 }
 
 /** Ticks the checkbox `name` on `phone`, which goes offline once the checkbox has arrived. */
@@ -51,7 +43,7 @@ test('a task leads offline through shopping, stock and service to the next task'
   await fillFields(page, { Mileage: '150,400' });
   await tapButtons(page, 'Save');
   await expect(getButton(page, /Change oil.*Due in 1,000 mi.*1 part short/)).toBeVisible();
-  await reconnectPhone(phone);
+  await syncQueuedRequest(phone, '/service-entries');
 
   await expect.poll(() => listOpenTasks(garage)).toMatchObject([{ dueMileage: 151400 }]);
   const movements = await garage.api.get(`/parts/${part.id}/stock-movements`);
@@ -71,11 +63,8 @@ test('two members who complete a repeating task offline create one successor', a
     await tickOffline(memberPhone, 'Charge radios');
   }
   for (const memberPhone of phones) {
-    const response = memberPhone.page.waitForResponse(
-      (reply) => reply.request().method() === 'POST',
-    );
-    await reconnectPhone(memberPhone);
-    expect((await response).status()).toBe(200);
+    const response = await syncQueuedRequest(memberPhone, '/complete');
+    expect(response.status()).toBe(200);
   }
 
   expect(await listOpenTasks(garage)).toMatchObject([{ id: expect.not.stringContaining(task.id) }]);
@@ -115,11 +104,12 @@ test('two members tick different steps offline and both ticks survive', async ({
     await tapButtons(memberPhone.page, /^Tech/);
     await tickOffline(memberPhone, steps[index]);
   }
-  await Promise.all(phones.map(reconnectPhone));
+  await Promise.all(phones.map(({ setAirplaneMode }) => setAirplaneMode(false)));
 
   for (const { page } of phones) {
     await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Dana/, /Marcus/]);
     await expect(page.getByText('Every step is done')).toBeVisible();
+    await expect(getSyncBanner(page)).toBeHidden();
   }
 });
 
@@ -139,7 +129,7 @@ test('a checklist written, started and ticked offline reaches the server', async
   await fillFields(page, { 'Steps, one per line': '1. Belts\n2. Window net' });
   await tapButtons(page, 'Add 2 steps', 'Save', 'Start run: Grid');
   await getControl(page, 'checkbox', 'Belts').click();
-  await reconnectPhone(phone);
+  await syncQueuedRequest(phone, '/checklist-runs');
 
   await expect
     .poll(() => garage.api.get(`/vehicles/${vehicle.id}/checklist-runs`))

@@ -1,12 +1,18 @@
 import { createUniqueEmail, signUp, TEST_PASSWORD } from '../tests/support/accounts.js';
-import { fillFields, getButton, getControl, openTab, tapButtons } from './support/controls.js';
+import {
+  fillFields,
+  getButton,
+  getControl,
+  openTab,
+  tapButtons,
+  waitForHeading,
+} from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { createRecord, createVehicle, listRecords } from './support/records.js';
 
-const LIVE_UPDATE_LIMIT = { timeout: 5000 };
-const MIATA = { year: 1999, make: 'Mazda', model: 'Miata', mileage: 150000 };
+const LIVE_UPDATE_TIMEOUT = { timeout: 5000 };
 
-const sendInvite = (garage, email) =>
-  garage.api.post(`/garages/${garage.id}/invites`, { email, role: 'editor' });
+const sendInvite = (garage, email) => createRecord(garage, 'invites', { email, role: 'editor' });
 
 test('Acceptance check 7: an invited Viewer sees vehicles, no edit control, and cannot write', async ({
   page,
@@ -14,7 +20,7 @@ test('Acceptance check 7: an invited Viewer sees vehicles, no edit control, and 
   server,
   openPhone,
 }) => {
-  const vehicle = await garage.api.post(`/garages/${garage.id}/vehicles`, MIATA);
+  const vehicle = await createVehicle(garage);
   const email = createUniqueEmail('crew');
   await tapButtons(page, 'Account', 'Team', 'Invite a teammate');
   await fillFields(page, { 'E-mail': email.toUpperCase() });
@@ -44,18 +50,20 @@ test("Acceptance check 8: a status change reaches a teammate's list and feed wit
   openPhone,
   openMemberPhone,
 }) => {
-  await garage.api.post(`/garages/${garage.id}/shopping-items`, { name: 'Front pads', qty: 2 });
+  await createRecord(garage, 'shopping-items', { name: 'Front pads', qty: 2 });
   const marcus = await openMemberPhone({ role: 'editor' });
   const { page: feedPage } = await openPhone({ account: garage.admin, garageId: garage.id });
   await tapButtons(feedPage, /^Activity/);
   await openTab(page, 'Shopping');
   await openTab(marcus.page, 'Shopping');
+  await waitForHeading(feedPage, 'Today');
+  await waitForHeading(page, 'Needed · 1');
 
   await tapButtons(marcus.page, /^Needed/);
 
   await Promise.all([
-    expect(getControl(page, 'heading', 'Ordered · 1')).toBeVisible(LIVE_UPDATE_LIMIT),
-    expect(feedPage.getByText('Marcus marked Front pads ordered')).toBeVisible(LIVE_UPDATE_LIMIT),
+    expect(getControl(page, 'heading', 'Ordered · 1')).toBeVisible(LIVE_UPDATE_TIMEOUT),
+    expect(feedPage.getByText('Marcus marked Front pads ordered')).toBeVisible(LIVE_UPDATE_TIMEOUT),
   ]);
 });
 
@@ -63,7 +71,7 @@ test('Acceptance check 12: the sole Admin cannot demote themselves', async ({ pa
   await tapButtons(page, 'Account', 'Team', /\(you\)/, 'Editor');
 
   await expect(page.getByRole('status')).toContainText('A garage needs at least one Admin');
-  expect(await garage.api.get(`/garages/${garage.id}/members`)).toMatchObject([{ role: 'admin' }]);
+  expect(await listRecords(garage, 'members')).toMatchObject([{ role: 'admin' }]);
 });
 
 test('an invitation link opened from a cold start joins the garage after sign-up', async ({
@@ -104,6 +112,7 @@ test('an invitation sent again arrives with a new link', async ({ page, garage, 
 
 test("a promotion reaches the member's open app", async ({ page, openMemberPhone }) => {
   const marcus = await openMemberPhone({ role: 'viewer' });
+  await waitForHeading(marcus.page, 'Room for a car');
 
   await tapButtons(page, 'Account', 'Team', /Marcus Okafor/, 'Editor');
 
@@ -112,6 +121,7 @@ test("a promotion reaches the member's open app", async ({ page, openMemberPhone
 
 test("a removal reaches the member's open app", async ({ page, openMemberPhone }) => {
   const marcus = await openMemberPhone({ role: 'editor' });
+  await waitForHeading(marcus.page, 'Room for a car');
 
   await tapButtons(page, 'Account', 'Team', /Marcus Okafor/, 'Remove from team', 'Remove');
 
@@ -127,7 +137,7 @@ test('the feed shows the value that an overwrite lost', async ({
   garage,
   openMemberPhone,
 }) => {
-  const vehicle = await garage.api.post(`/garages/${garage.id}/vehicles`, MIATA);
+  const vehicle = await createVehicle(garage);
   const marcus = await openMemberPhone({ role: 'editor' });
   await tapButtons(page, /^Mazda Miata/, 'Edit vehicle');
   await phone.setAirplaneMode(true);

@@ -1,13 +1,9 @@
 import { createUniqueEmail, TEST_PASSWORD } from '../tests/support/accounts.js';
 import { fillFields, getButton, getControl, openTab, tapButtons } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { createVehicle, listRecords, MIATA } from './support/records.js';
 
-const MIATA = { year: 1999, make: 'Mazda', model: 'Miata', mileage: 150000 };
 const MIATA_FIELDS = { Year: '1999', Make: 'Mazda', Model: 'Miata', Mileage: '150000' };
-
-const listVehicles = (garage) => garage.api.get(`/garages/${garage.id}/vehicles`);
-const createVehicle = (garage, fields) =>
-  garage.api.post(`/garages/${garage.id}/vehicles`, { ...MIATA, ...fields });
 
 test('Acceptance check 1: a new account creates a garage and lands on its empty list as Admin', async ({
   openPhone,
@@ -39,13 +35,13 @@ test('Acceptance check 2: the year 1850 is refused, and a 1999 Miata gets its ca
   await fillFields(page, { ...MIATA_FIELDS, Year: '1850' });
   await tapButtons(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('Enter a year between 1900 and');
-  expect(await listVehicles(garage)).toEqual([]);
+  expect(await listRecords(garage, 'vehicles')).toEqual([]);
 
   await fillFields(page, { Year: '1999' });
   await tapButtons(page, 'Save');
 
   await expect(getButton(page, /1999 Mazda Miata.*150,000 mi/)).toBeVisible();
-  await expect.poll(() => listVehicles(garage)).toMatchObject([MIATA]);
+  await expect.poll(() => listRecords(garage, 'vehicles')).toMatchObject([MIATA]);
 });
 
 test('a vehicle added, given specs and updated offline reaches the server', async ({
@@ -68,7 +64,7 @@ test('a vehicle added, given specs and updated offline reaches the server', asyn
   await phone.setAirplaneMode(false);
 
   await expect
-    .poll(() => listVehicles(garage))
+    .poll(() => listRecords(garage, 'vehicles'))
     .toMatchObject([
       {
         specs: { 'Lug torque': '80 lb-ft' },
@@ -88,7 +84,7 @@ test('a vehicle deleted offline is deleted on the server', async ({ page, phone,
   await expect(getControl(page, 'heading', 'Room for a car')).toBeVisible();
   await phone.setAirplaneMode(false);
 
-  await expect.poll(() => listVehicles(garage)).toEqual([]);
+  await expect.poll(() => listRecords(garage, 'vehicles')).toEqual([]);
 });
 
 test('the switcher changes vehicle in two taps and keeps the tab', async ({ page, garage }) => {

@@ -1,20 +1,14 @@
 import { createGarage, createUniqueEmail } from '../../tests/support/accounts.js';
-import {
-  createOpener,
-  fillFields,
-  getButton,
-  tapButtons,
-  waitForHeading,
-} from '../support/controls.js';
+import { fillFields, getButton, tapButtons, waitForHeading } from '../support/controls.js';
+import { createOpener } from '../support/openers.js';
+import { createRecord } from '../support/records.js';
 
-const ADMIN = ['admin'];
-const SIGNED_OUT = { garage: 'signedOut', roles: ADMIN };
 const ACTIVITY = /^Activity/;
 
-const openFromAccount = (buttons, heading) =>
+const createAccountOpener = (buttons, heading) =>
   createOpener({ buttons: ['Account', ...buttons], heading });
 
-function openOffline(open) {
+function createOfflineOpener(open) {
   return async (page, { phone }) => {
     await open(page);
     await phone.setAirplaneMode(true);
@@ -23,18 +17,18 @@ function openOffline(open) {
 }
 
 async function overwriteLocation({ garage }) {
-  const { id } = await garage.api.post(`/garages/${garage.id}/parts`, { name: 'Front rotor' });
+  const { id } = await createRecord(garage, 'parts', { name: 'Front rotor' });
   for (const location of ['Trailer bin 2', 'Shelf A']) {
     await garage.api.patch(`/parts/${id}`, { location, previousValues: { location: null } });
   }
 }
 
 export const screens = [
-  { name: 'Sign in', ...SIGNED_OUT, open: createOpener({ heading: 'Pitcart' }) },
+  { name: 'Sign in', garage: 'signedOut', open: createOpener({ heading: 'Pitcart' }) },
   {
     name: 'Sign in',
     state: 'error',
-    ...SIGNED_OUT,
+    garage: 'signedOut',
     async open(page) {
       await fillFields(page, { 'E-mail': createUniqueEmail(), Password: 'not the password' });
       await tapButtons(page, 'Sign in');
@@ -43,12 +37,12 @@ export const screens = [
   },
   {
     name: 'Sign up',
-    ...SIGNED_OUT,
+    garage: 'signedOut',
     open: createOpener({ buttons: ['Create an account'], heading: 'Create an account' }),
   },
   {
     name: 'Check your e-mail',
-    ...SIGNED_OUT,
+    garage: 'signedOut',
     async open(page) {
       await fillFields(page, { 'E-mail': createUniqueEmail() });
       await tapButtons(page, 'E-mail me a sign-in link');
@@ -63,7 +57,6 @@ export const screens = [
     name: 'Garage picker',
     state: 'empty',
     garage: 'none',
-    roles: ADMIN,
     open: createOpener({ heading: 'Create your first garage' }),
   },
   {
@@ -72,7 +65,7 @@ export const screens = [
     garage: 'empty',
     async open(page, { server, account }) {
       const otherGarage = await createGarage(server, { name: 'Night Shift Racing' });
-      await otherGarage.api.post(`/garages/${otherGarage.id}/invites`, {
+      await createRecord(otherGarage, 'invites', {
         email: account.email,
         role: 'editor',
       });
@@ -83,33 +76,32 @@ export const screens = [
   {
     name: 'Garage form',
     garage: 'none',
-    roles: ADMIN,
     open: createOpener({ buttons: ['Create garage'], heading: 'New garage' }),
   },
-  { name: 'Account sheet', open: openFromAccount([], /Whitfield|Lindqvist/) },
-  { name: 'Team', open: openFromAccount(['Team'], /^Members/) },
+  { name: 'Account sheet', open: createAccountOpener([], /Whitfield|Lindqvist/) },
+  { name: 'Team', open: createAccountOpener(['Team'], /^Members/) },
   {
     name: 'Team',
     state: 'extremes',
     garage: 'extremes',
-    open: openFromAccount(['Team'], /^Members/),
+    open: createAccountOpener(['Team'], /^Members/),
   },
   {
     name: 'Team',
     state: 'offline',
-    roles: ADMIN,
-    open: openOffline(openFromAccount(['Team'], /^Members/)),
+    roles: ['admin'],
+    open: createOfflineOpener(createAccountOpener(['Team'], /^Members/)),
   },
   {
     name: 'Team',
     state: 'change role',
-    roles: ADMIN,
-    open: openFromAccount(['Team', /Marcus Okafor/], 'Marcus Okafor'),
+    roles: ['admin'],
+    open: createAccountOpener(['Team', /Marcus Okafor/], 'Marcus Okafor'),
   },
   {
     name: 'Invite form',
-    roles: ADMIN,
-    open: openFromAccount(['Team', 'Invite a teammate'], 'Invite a teammate'),
+    roles: ['admin'],
+    open: createAccountOpener(['Team', 'Invite a teammate'], 'Invite a teammate'),
   },
   { name: 'Activity feed', open: createOpener({ buttons: [ACTIVITY], heading: 'Today' }) },
   {
@@ -125,28 +117,31 @@ export const screens = [
     garage: 'extremes',
     open: createOpener({ buttons: [ACTIVITY], heading: 'Today' }),
   },
-  { name: 'Settings', open: openFromAccount(['Settings'], 'This garage') },
+  { name: 'Settings', open: createAccountOpener(['Settings'], 'This garage') },
   {
     name: 'Settings',
     state: 'offline',
-    open: openOffline(openFromAccount(['Settings'], 'This garage')),
+    open: createOfflineOpener(createAccountOpener(['Settings'], 'This garage')),
   },
   {
     name: 'Settings',
     state: 'last Admin',
-    roles: ADMIN,
-    open: openFromAccount(['Settings', 'Leave garage'], 'You are its only Admin'),
+    roles: ['admin'],
+    open: createAccountOpener(['Settings', 'Leave garage'], 'You are its only Admin'),
   },
   {
     name: 'Settings',
     state: 'delete garage',
-    roles: ADMIN,
-    open: openFromAccount(['Settings', 'Delete garage'], 'Delete Pit Crew?'),
+    roles: ['admin'],
+    open: createAccountOpener(['Settings', 'Delete garage'], 'Delete Pit Crew?'),
   },
   {
     name: 'Password form',
-    roles: ADMIN,
-    open: openFromAccount(['Settings', 'Change password'], 'Change password'),
+    roles: ['admin'],
+    open: createAccountOpener(['Settings', 'Change password'], 'Change password'),
   },
-  { name: 'Delete account', open: openFromAccount(['Settings', 'Delete account'], 'What goes') },
+  {
+    name: 'Delete account',
+    open: createAccountOpener(['Settings', 'Delete account'], 'What goes'),
+  },
 ];

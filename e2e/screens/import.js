@@ -1,5 +1,6 @@
 import { chooseCsvFile } from '../support/chooseCsvFile.js';
-import { openTab, tapButtons } from '../support/controls.js';
+import { openTab, tapButtons, waitForHeading } from '../support/controls.js';
+import { createMiata, openVehicleTab } from '../support/vehicleScreens.js';
 
 const SPARES_LINES = [
   'Description,Part number,On hand,Location',
@@ -39,8 +40,7 @@ async function openReport(page, context) {
 }
 
 async function openHistoryStart(page) {
-  await tapButtons(page, /Blue Streak/);
-  await openTab(page, 'Service History');
+  await openVehicleTab(page, 'Service History');
   await tapButtons(page, 'Import history');
   await page.getByRole('button', { name: 'Choose CSV file' }).waitFor();
 }
@@ -78,4 +78,15 @@ export const screens = [
   },
   { name: 'Import history', open: openHistoryStart },
   { name: 'Import history', state: 'preview', open: openHistoryPreview },
+  {
+    name: 'Import history',
+    state: 'removed',
+    garage: 'empty',
+    async open(page, { garage }) {
+      const { id } = await createMiata(garage);
+      await openHistoryStart(page);
+      await garage.api.delete(`/vehicles/${id}`);
+      await waitForHeading(page, 'No longer here');
+    },
+  },
 ].map((screen) => ({ ...screen, roles: ['admin'] }));

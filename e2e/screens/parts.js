@@ -1,4 +1,6 @@
-import { openTab, tapButtons } from '../support/controls.js';
+import { fillFields, openTab, tapButtons, waitForHeading } from '../support/controls.js';
+import { buildFirstLoadEntries } from '../support/openers.js';
+import { createRecord } from '../support/records.js';
 import { EXTREME_NAMES } from '../support/seedExtremesGarage.js';
 
 /** Opens the Parts tab, searches for `query`, presses `buttonNames` and waits for `expectedText`. */
@@ -40,6 +42,7 @@ export const screens = [
     state: 'no match',
     open: createPartsOpener([], 'Clear filters', 'turbocharger'),
   },
+  ...buildFirstLoadEntries('Parts inventory', 'Parts'),
   { name: 'Part', open: openRotor },
   {
     name: 'Part',
@@ -70,6 +73,17 @@ export const screens = [
     roles: ['admin'],
     open: createRotorOpener(['More actions', 'Delete part'], 'Delete this part?'),
   },
+  {
+    name: 'Part',
+    state: 'removed',
+    garage: 'empty',
+    async open(page, { garage }) {
+      const { id } = await createRecord(garage, 'parts', { name: 'Front rotor', minQty: 4 });
+      await createPartsOpener([/^Front rotor/], 'on hand · minimum')(page);
+      await garage.api.delete(`/parts/${id}`);
+      await waitForHeading(page, 'No longer here');
+    },
+  },
   { name: 'Part form', roles: ['admin'], open: createPartsOpener(['Add part'], 'Unit cost') },
   {
     name: 'Part form',
@@ -82,5 +96,16 @@ export const screens = [
     state: 'invalid',
     roles: ['admin'],
     open: createPartsOpener(['Add part', 'Save'], 'Enter the part’s name.'),
+  },
+  {
+    name: 'Part form',
+    state: 'discard',
+    roles: ['admin'],
+    async open(page) {
+      await tapButtons(page, 'Create', 'Add part');
+      await fillFields(page, { Name: 'Fuel pump' });
+      await tapButtons(page, 'Close');
+      await waitForHeading(page, 'Discard changes?');
+    },
   },
 ];

@@ -1,4 +1,6 @@
-import { addPhoto, createMiata, logService } from '../support/offlineChanges.js';
+import { addPhoto, logService } from '../support/offlineChanges.js';
+import { listRecords } from '../support/records.js';
+import { createMiata } from '../support/vehicleScreens.js';
 
 const WITH_CHANGES = {
   name: 'Pending changes',
@@ -17,7 +19,7 @@ async function openWithRejectedChange({ phone, garage }, saveChange) {
   await phone.setAirplaneMode(true);
   await saveChange();
   await phone.page.getByRole('button', { name: '1 change pending' }).waitFor();
-  const [vehicle] = await garage.api.get(`/garages/${garage.id}/vehicles`);
+  const [vehicle] = await listRecords(garage, 'vehicles');
   await garage.api.delete(`/vehicles/${vehicle.id}`);
   await phone.setAirplaneMode(false);
   await phone.page.getByRole('button', { name: '1 change not saved' }).waitFor();

@@ -1,11 +1,10 @@
 import { getButton, tapButtons } from '../support/controls.js';
+import { createVehicleTabOpener } from '../support/openers.js';
 import { createTrackPhotoFile } from '../support/photoFiles.js';
-import { createMiata, defineTabOpener } from '../support/vehicleScreens.js';
+import { createMiata } from '../support/vehicleScreens.js';
 
-const EDITING = { roles: ['admin'] };
-
-const definePhotosOpener = (...buttonNames) => defineTabOpener('Photos', buttonNames);
-const openAddPhotos = definePhotosOpener('Add photos');
+const createPhotosOpener = (...buttonNames) => createVehicleTabOpener('Photos', buttonNames);
+const openAddPhotos = createPhotosOpener('Add photos');
 
 async function openReview({ page, pickFiles }, lightings) {
   await openAddPhotos(page);
@@ -14,18 +13,18 @@ async function openReview({ page, pickFiles }, lightings) {
 }
 
 export const screens = [
-  { name: 'Photos', open: definePhotosOpener() },
+  { name: 'Photos', open: createPhotosOpener() },
   {
     name: 'Photos',
     state: 'empty',
     garage: 'empty',
     arrange: ({ garage }) => createMiata(garage),
-    open: definePhotosOpener(),
+    open: createPhotosOpener(),
   },
   {
     name: 'Photos',
     state: 'pending',
-    ...EDITING,
+    roles: ['admin'],
     async open(page, { phone }) {
       await openReview(phone, ['night', 'sunset']);
       await phone.setAirplaneMode(true);
@@ -34,11 +33,11 @@ export const screens = [
       await getButton(page, 'Cover photo').waitFor();
     },
   },
-  { name: 'Add photos', ...EDITING, open: openAddPhotos },
+  { name: 'Add photos', roles: ['admin'], open: openAddPhotos },
   {
     name: 'Add photos',
     state: 'permission denied',
-    ...EDITING,
+    roles: ['admin'],
     async open(page, { phone }) {
       await phone.denyPermissions();
       await openAddPhotos(page);
@@ -49,41 +48,41 @@ export const screens = [
   {
     name: 'Add photos',
     state: 'camera',
-    ...EDITING,
-    open: definePhotosOpener('Add photos', 'Take a photo'),
+    roles: ['admin'],
+    open: createPhotosOpener('Add photos', 'Take a photo'),
   },
   {
     name: 'Add photos',
     state: 'one photo',
-    ...EDITING,
+    roles: ['admin'],
     open: (_page, { phone }) => openReview(phone, ['noon']),
   },
   {
     name: 'Add photos',
     state: 'several photos',
-    ...EDITING,
+    roles: ['admin'],
     open: (_page, { phone }) => openReview(phone, ['noon', 'sunset', 'night']),
   },
   {
     name: 'Crop photo',
-    ...EDITING,
+    roles: ['admin'],
     async open(page, { phone }) {
       await openReview(phone, ['sunset']);
       await tapButtons(page, 'Crop');
       await page.getByRole('radio', { name: '16:9' }).click();
     },
   },
-  { name: 'Photo viewer', open: definePhotosOpener('Photo: Cool-down lap') },
+  { name: 'Photo viewer', open: createPhotosOpener('Photo: Cool-down lap') },
   {
     name: 'Photo viewer',
     state: 'options',
-    ...EDITING,
-    open: definePhotosOpener('Photo: Cool-down lap', 'Photo options'),
+    roles: ['admin'],
+    open: createPhotosOpener('Photo: Cool-down lap', 'Photo options'),
   },
   {
     name: 'Photo viewer',
     state: 'caption',
-    ...EDITING,
-    open: definePhotosOpener('Photo: Cool-down lap', 'Photo options', 'Edit caption'),
+    roles: ['admin'],
+    open: createPhotosOpener('Photo: Cool-down lap', 'Photo options', 'Edit caption'),
   },
 ];

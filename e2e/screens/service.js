@@ -1,23 +1,24 @@
 import { fillFields, getButton, tapButtons } from '../support/controls.js';
+import { createVehicleTabOpener } from '../support/openers.js';
 import { EXTREME_NAMES } from '../support/seedExtremesGarage.js';
-import { createMiata, defineTabOpener, openVehicleTab } from '../support/vehicleScreens.js';
+import { createMiata, openVehicleTab } from '../support/vehicleScreens.js';
 
-const EDITING = { roles: ['admin'] };
 const EMPTY = { state: 'empty', garage: 'empty', arrange: ({ garage }) => createMiata(garage) };
 const EXTREMES = { state: 'extremes', garage: 'extremes' };
 const EXTREME_ENTRY = new RegExp(EXTREME_NAMES.serviceEntry);
 
-const defineHistoryOpener = (...buttonNames) => defineTabOpener('Service History', buttonNames);
-const defineExtremesOpener = (...buttonNames) =>
-  defineTabOpener('Service History', buttonNames, EXTREME_NAMES.vehicle);
-const openHistory = defineHistoryOpener();
-const openRepeatedService = defineHistoryOpener('Log service', 'Same as last time');
+const createHistoryOpener = (...buttonNames) =>
+  createVehicleTabOpener('Service History', buttonNames);
+const createExtremesOpener = (...buttonNames) =>
+  createVehicleTabOpener('Service History', buttonNames, EXTREME_NAMES.vehicle);
+const openHistory = createHistoryOpener();
+const openRepeatedService = createHistoryOpener('Log service', 'Same as last time');
 
 export const screens = [
   { name: 'Service history', open: openHistory },
   { name: 'Service history', ...EMPTY, open: openHistory },
-  { name: 'Service history', ...EXTREMES, open: defineExtremesOpener() },
-  { name: 'Service history', state: 'date range', open: defineHistoryOpener('Any date') },
+  { name: 'Service history', ...EXTREMES, open: createExtremesOpener() },
+  { name: 'Service history', state: 'date range', open: createHistoryOpener('Any date') },
   ...Object.entries({ search: 'pads', 'no match': 'turbo' }).map(([state, query]) => ({
     name: 'Service history',
     state,
@@ -30,7 +31,7 @@ export const screens = [
   {
     name: 'Service history',
     state: 'pending',
-    ...EDITING,
+    roles: ['admin'],
     async open(page, { phone }) {
       await openRepeatedService(page);
       await phone.setAirplaneMode(true);
@@ -38,14 +39,19 @@ export const screens = [
       await getButton(page, /1 change pending/).waitFor();
     },
   },
-  { name: 'Spending', open: defineHistoryOpener(/^Spending/) },
-  { name: 'Spending', ...EXTREMES, open: defineExtremesOpener(/^Spending/) },
-  { name: 'Service form', state: 'blank', ...EDITING, open: defineHistoryOpener('Log service') },
-  { name: 'Service form', ...EDITING, open: openRepeatedService },
+  { name: 'Spending', open: createHistoryOpener(/^Spending/) },
+  { name: 'Spending', ...EXTREMES, open: createExtremesOpener(/^Spending/) },
+  {
+    name: 'Service form',
+    state: 'blank',
+    roles: ['admin'],
+    open: createHistoryOpener('Log service'),
+  },
+  { name: 'Service form', roles: ['admin'], open: openRepeatedService },
   {
     name: 'Service form',
     state: 'also completes',
-    ...EDITING,
+    roles: ['admin'],
     async open(page) {
       await openRepeatedService(page);
       await page.getByRole('checkbox', { name: 'Change engine oil' }).click();
@@ -55,7 +61,7 @@ export const screens = [
   {
     name: 'Service form',
     state: 'invalid',
-    ...EDITING,
+    roles: ['admin'],
     async open(page) {
       await openHistory(page);
       await tapButtons(page, 'Log service');
@@ -67,46 +73,55 @@ export const screens = [
   {
     name: 'Service form',
     state: 'discard',
-    ...EDITING,
-    open: defineHistoryOpener('Log service', 'Same as last time', 'Close'),
+    roles: ['admin'],
+    open: createHistoryOpener('Log service', 'Same as last time', 'Close'),
   },
   {
     name: 'Service form',
     state: 'part picker',
-    ...EDITING,
-    open: defineHistoryOpener('Log service', 'Add part'),
+    roles: ['admin'],
+    open: createHistoryOpener('Log service', 'Add part'),
   },
   {
     name: 'Service form',
     ...EXTREMES,
-    ...EDITING,
-    open: defineExtremesOpener(EXTREME_ENTRY, 'Edit entry'),
+    roles: ['admin'],
+    open: createExtremesOpener(EXTREME_ENTRY, 'Edit entry'),
   },
-  { name: 'Service entry', open: defineHistoryOpener(/^Rear pads and fluid/) },
-  { name: 'Service entry', ...EXTREMES, open: defineExtremesOpener(EXTREME_ENTRY) },
+  { name: 'Service entry', open: createHistoryOpener(/^Rear pads and fluid/) },
+  { name: 'Service entry', ...EXTREMES, open: createExtremesOpener(EXTREME_ENTRY) },
   {
     name: 'Service entry',
     state: 'delete',
-    ...EDITING,
-    open: defineHistoryOpener(/^Rear pads and fluid/, 'Delete entry'),
+    roles: ['admin'],
+    open: createHistoryOpener(/^Rear pads and fluid/, 'Delete entry'),
   },
   {
     name: 'Service part form',
-    ...EDITING,
-    open: defineTabOpener('Installed Parts', [/^Front pads/]),
+    roles: ['admin'],
+    open: createVehicleTabOpener('Installed Parts', [/^Front pads/]),
+  },
+  {
+    name: 'Service part form',
+    state: 'draft',
+    roles: ['admin'],
+    async open(page) {
+      await createHistoryOpener('Log service', 'Add part', 'Air filter', 'Edit Air filter')(page);
+      await getButton(page, 'Done').waitFor();
+    },
   },
   {
     name: 'Service form',
     state: 'installed part',
-    ...EDITING,
-    open: defineTabOpener('Installed Parts', ['Add installed part', 'Air filter']),
+    roles: ['admin'],
+    open: createVehicleTabOpener('Installed Parts', ['Add installed part', 'Air filter']),
   },
-  { name: 'Installed parts', open: defineTabOpener('Installed Parts') },
-  { name: 'Installed parts', ...EMPTY, open: defineTabOpener('Installed Parts') },
+  { name: 'Installed parts', open: createVehicleTabOpener('Installed Parts') },
+  { name: 'Installed parts', ...EMPTY, open: createVehicleTabOpener('Installed Parts') },
   {
     name: 'Installed parts',
     ...EXTREMES,
-    open: defineTabOpener('Installed Parts', [], EXTREME_NAMES.vehicle),
+    open: createVehicleTabOpener('Installed Parts', [], EXTREME_NAMES.vehicle),
   },
   ...['Consumables', 'Replaced'].map((view) => ({
     name: 'Installed parts',

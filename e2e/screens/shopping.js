@@ -1,4 +1,6 @@
-import { openTab, tapButtons } from '../support/controls.js';
+import { fillFields, openTab, tapButtons, waitForHeading } from '../support/controls.js';
+import { buildFirstLoadEntries } from '../support/openers.js';
+import { createRecord } from '../support/records.js';
 
 async function openShopping(page) {
   await openTab(page, 'Shopping');
@@ -14,10 +16,16 @@ async function openItemMenu(page) {
   await page.getByRole('button', { name: 'Mark bought' }).waitFor();
 }
 
-async function createPickedUpItem({ garage: { id, api } }) {
-  const part = await api.post(`/garages/${id}/parts`, { name: 'Oil filter', qtyOnHand: 3 });
-  await api.post(`/garages/${id}/shopping-items`, { name: 'Racer’s tape', qty: 2, notes: 'Blue' });
-  await api.post(`/garages/${id}/shopping-items`, {
+async function openItemForm(page) {
+  await openItemMenu(page);
+  await tapButtons(page, 'Edit item');
+  await page.getByRole('textbox', { name: 'What to buy' }).waitFor();
+}
+
+async function createPickedUpItem({ garage }) {
+  const part = await createRecord(garage, 'parts', { name: 'Oil filter', qtyOnHand: 3 });
+  await createRecord(garage, 'shopping-items', { name: 'Racer’s tape', qty: 2, notes: 'Blue' });
+  await createRecord(garage, 'shopping-items', {
     name: part.name,
     partId: part.id,
     qty: 4,
@@ -38,6 +46,7 @@ export const screens = [
   { name: 'Shopping list', open: openShopping },
   { name: 'Shopping list', state: 'empty', garage: 'empty', open: openShopping },
   { name: 'Shopping list', state: 'extremes', garage: 'extremes', open: openShopping },
+  ...buildFirstLoadEntries('Shopping list', 'Shopping'),
   { name: 'Shopping list', state: 'item menu', roles: ['admin'], open: openItemMenu },
   { name: 'Shopping list', state: 'add to stock', ...PICKED_UP_SETUP, open: openStockOffer },
   {
@@ -50,15 +59,7 @@ export const screens = [
       await page.getByRole('button', { name: 'Undo' }).waitFor();
     },
   },
-  {
-    name: 'Shopping item form',
-    roles: ['admin'],
-    async open(page) {
-      await openItemMenu(page);
-      await tapButtons(page, 'Edit item');
-      await page.getByRole('textbox', { name: 'What to buy' }).waitFor();
-    },
-  },
+  { name: 'Shopping item form', roles: ['admin'], open: openItemForm },
   {
     name: 'Shopping item form',
     state: 'invalid',
@@ -68,6 +69,29 @@ export const screens = [
       await openShopping(page);
       await tapButtons(page, 'Add item', 'Save');
       await page.getByText('Enter what to buy.').waitFor();
+    },
+  },
+  {
+    name: 'Shopping item form',
+    state: 'removed',
+    roles: ['admin'],
+    garage: 'empty',
+    async open(page, { garage }) {
+      const { id } = await createRecord(garage, 'shopping-items', { name: 'Front rotor', qty: 2 });
+      await openItemForm(page);
+      await garage.api.delete(`/shopping-items/${id}`);
+      await page.getByText('A teammate deleted this').waitFor();
+    },
+  },
+  {
+    name: 'Shopping item form',
+    state: 'discard',
+    roles: ['admin'],
+    async open(page) {
+      await openItemForm(page);
+      await fillFields(page, { Notes: 'Dealer only' });
+      await tapButtons(page, 'Close');
+      await waitForHeading(page, 'Discard changes?');
     },
   },
 ];

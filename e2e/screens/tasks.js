@@ -1,31 +1,25 @@
-import {
-  createOpener,
-  getButton,
-  getControl,
-  openTab,
-  tapButtons,
-  waitForHeading,
-} from '../support/controls.js';
+import { getButton, getControl, openTab, tapButtons, waitForHeading } from '../support/controls.js';
+import { createOpener } from '../support/openers.js';
+import { createVehicle } from '../support/records.js';
 import { EXTREME_NAMES } from '../support/seedExtremesGarage.js';
 
-const ADMIN = ['admin'];
 const TASK = /^Front brakes before the enduro/;
 const EXTREME_TASK = new RegExp(`^${EXTREME_NAMES.task.slice(0, 20)}`);
 
-const openFromTasks = (buttons, heading) => createOpener({ tab: 'Tasks', buttons, heading });
+const createTasksOpener = (buttons, heading) => createOpener({ tab: 'Tasks', buttons, heading });
 
-function openWithControl(role, name, steps) {
+function createViewOpener(viewName, steps) {
   return async (page) => {
     await openTab(page, 'Tasks');
-    await getControl(page, role, name).click();
+    await getControl(page, 'radio', viewName).click();
     await createOpener(steps)(page);
   };
 }
 
-const openFromChecklists = (buttons, heading) =>
-  openWithControl('radio', 'Checklists', { buttons, heading });
+const createChecklistsOpener = (buttons, heading) =>
+  createViewOpener('Checklists', { buttons, heading });
 
-function openVehicleChecklists(vehicleName, heading) {
+function createVehicleChecklistsOpener(vehicleName, heading) {
   return async (page) => {
     await tapButtons(page, 'Switch vehicle', vehicleName);
     await openTab(page, 'Checklists');
@@ -34,15 +28,15 @@ function openVehicleChecklists(vehicleName, heading) {
 }
 
 export const screens = [
-  { name: 'Tasks', open: openFromTasks([], /^Overdue/) },
-  { name: 'Tasks', state: 'empty', garage: 'empty', open: openFromTasks([], 'Nothing to do') },
+  { name: 'Tasks', open: createTasksOpener([], /^Overdue/) },
+  { name: 'Tasks', state: 'empty', garage: 'empty', open: createTasksOpener([], 'Nothing to do') },
   {
     name: 'Tasks',
     state: 'no match',
     garage: 'empty',
-    open: openWithControl('radio', 'Mine', { heading: 'No match' }),
+    open: createViewOpener('Mine', { heading: 'No match' }),
   },
-  { name: 'Tasks', state: 'done', open: openWithControl('radio', 'Done', { heading: /^Done/ }) },
+  { name: 'Tasks', state: 'done', open: createViewOpener('Done', { heading: /^Done/ }) },
   {
     name: 'Tasks',
     state: 'extremes',
@@ -55,60 +49,60 @@ export const screens = [
   {
     name: 'Tasks',
     state: 'log as service',
-    roles: ADMIN,
+    roles: ['admin'],
     async open(page, { phone }) {
-      await openFromTasks([], /^Overdue/)(page);
+      await createTasksOpener([], /^Overdue/)(page);
       await phone.setAirplaneMode(true);
       await getControl(page, 'checkbox', 'Bleed brakes').click();
       await waitForHeading(page, 'Done. Log it?');
     },
   },
-  { name: 'Task', open: openFromTasks([TASK], 'Parts') },
+  { name: 'Task', open: createTasksOpener([TASK], 'Parts') },
   {
     name: 'Task',
     state: 'extremes',
     garage: 'extremes',
-    open: openFromTasks([EXTREME_TASK], 'Task'),
+    open: createTasksOpener([EXTREME_TASK], 'Task'),
   },
-  { name: 'Task form', roles: ADMIN, open: openFromTasks([TASK, 'Edit task'], 'When') },
+  { name: 'Task form', roles: ['admin'], open: createTasksOpener([TASK, 'Edit task'], 'When') },
   {
     name: 'Task form',
     state: 'part picker',
-    roles: ADMIN,
-    open: openFromTasks([TASK, 'Edit task', 'Add part'], 'Choose a part'),
+    roles: ['admin'],
+    open: createTasksOpener([TASK, 'Edit task', 'Add part'], 'Choose a part'),
   },
   {
     name: 'Task form',
     state: 'date picker',
-    roles: ADMIN,
-    open: openFromTasks([TASK, 'Edit task', /^Due date/], 'Due date'),
+    roles: ['admin'],
+    open: createTasksOpener([TASK, 'Edit task', /^Due date/], 'Due date'),
   },
-  { name: 'Checklist templates', open: openFromChecklists([], 'In progress') },
+  { name: 'Checklist templates', open: createChecklistsOpener([], 'In progress') },
   {
     name: 'Checklist templates',
     state: 'empty',
     garage: 'empty',
-    open: openFromChecklists([], 'Forget nothing'),
+    open: createChecklistsOpener([], 'Forget nothing'),
   },
-  { name: 'Checklist template', open: openFromChecklists([/^Trailer loading/], 'Trailer loading') },
+  {
+    name: 'Checklist template',
+    open: createChecklistsOpener([/^Trailer loading/], 'Trailer loading'),
+  },
   {
     name: 'Checklist template form',
-    roles: ADMIN,
-    open: openFromChecklists([/^Oil change/, 'Edit checklist'], 'Steps'),
+    roles: ['admin'],
+    open: createChecklistsOpener([/^Oil change/, 'Edit checklist'], 'Steps'),
   },
-  { name: 'Checklist run', open: openFromChecklists([/^Pre-race tech.*done/], 'Pre-race tech') },
-  { name: 'Vehicle checklists', open: openVehicleChecklists('Blue Streak', 'In progress') },
+  {
+    name: 'Checklist run',
+    open: createChecklistsOpener([/^Pre-race tech.*done/], 'Pre-race tech'),
+  },
+  { name: 'Vehicle checklists', open: createVehicleChecklistsOpener('Blue Streak', 'In progress') },
   {
     name: 'Vehicle checklists',
     state: 'empty',
     garage: 'empty',
-    arrange: ({ garage }) =>
-      garage.api.post(`/garages/${garage.id}/vehicles`, {
-        year: 1999,
-        make: 'Mazda',
-        model: 'Miata',
-        mileage: 0,
-      }),
-    open: openVehicleChecklists('Mazda Miata', 'No runs yet'),
+    arrange: ({ garage }) => createVehicle(garage),
+    open: createVehicleChecklistsOpener('Mazda Miata', 'No runs yet'),
   },
 ];

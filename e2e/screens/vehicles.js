@@ -1,24 +1,12 @@
-import {
-  createOpener,
-  fillFields,
-  getButton,
-  tapButtons,
-  waitForHeading,
-} from '../support/controls.js';
+import { fillFields, getButton, tapButtons, waitForHeading } from '../support/controls.js';
+import { buildFirstLoadEntries, createOpener } from '../support/openers.js';
+import { createVehicle } from '../support/records.js';
 import { EXTREME_NAMES } from '../support/seedExtremesGarage.js';
 
-const ADMIN = ['admin'];
 const MIATA = /^Blue Streak/;
 const EXTREME_VEHICLE = new RegExp(`^${EXTREME_NAMES.vehicle.slice(0, 20)}`);
 
 const waitForCards = (page) => getButton(page, /^Tasks due/).waitFor();
-
-/** Opens a second garage, of which the phone has no cache, while `handleRoute` answers its pull. */
-async function openUncachedGarage(page, { phone, account }, handleRoute) {
-  const { id } = await account.api.post('/garages', { name: 'Home garage' });
-  await page.route(`${phone.apiUrl}/garages/${id}/changes*`, handleRoute);
-  await tapButtons(page, /^Switch garage/, /^Home garage/);
-}
 
 export const screens = [
   { name: 'Vehicle list', open: waitForCards },
@@ -32,7 +20,7 @@ export const screens = [
   {
     name: 'Vehicle list',
     state: 'pending',
-    roles: ADMIN,
+    roles: ['admin'],
     async open(page, { phone }) {
       await waitForCards(page);
       await phone.setAirplaneMode(true);
@@ -42,29 +30,10 @@ export const screens = [
       await getButton(page, /1 change pending/).waitFor();
     },
   },
-  {
-    name: 'Vehicle list',
-    state: 'first load',
-    garage: 'empty',
-    roles: ADMIN,
-    async open(page, context) {
-      await openUncachedGarage(page, context, () => {});
-      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-    },
-  },
-  {
-    name: 'Vehicle list',
-    state: 'error',
-    garage: 'empty',
-    roles: ADMIN,
-    async open(page, context) {
-      await openUncachedGarage(page, context, (route) => route.abort());
-      await waitForHeading(page, 'Garage not loaded');
-    },
-  },
+  ...buildFirstLoadEntries('Vehicle list', 'Garage'),
   {
     name: 'Create sheet',
-    roles: ADMIN,
+    roles: ['admin'],
     open: createOpener({ buttons: ['Create'], heading: 'Create' }),
   },
   {
@@ -81,7 +50,7 @@ export const screens = [
   {
     name: 'Vehicle specs',
     state: 'delete',
-    roles: ADMIN,
+    roles: ['admin'],
     open: createOpener({ buttons: [MIATA, 'Delete vehicle'], heading: 'Delete Blue Streak?' }),
   },
   {
@@ -89,8 +58,7 @@ export const screens = [
     state: 'removed',
     garage: 'empty',
     async open(page, { garage }) {
-      const values = { year: 1999, make: 'Mazda', model: 'Miata', mileage: 0 };
-      const { id } = await garage.api.post(`/garages/${garage.id}/vehicles`, values);
+      const { id } = await createVehicle(garage);
       await tapButtons(page, /^Mazda Miata/);
       await garage.api.delete(`/vehicles/${id}`);
       await waitForHeading(page, 'No longer here');
@@ -99,7 +67,7 @@ export const screens = [
   {
     name: 'Update mileage',
     state: 'warning',
-    roles: ADMIN,
+    roles: ['admin'],
     async open(page) {
       await tapButtons(page, MIATA, /^Update mileage/);
       await fillFields(page, { Mileage: '100' });
@@ -108,13 +76,13 @@ export const screens = [
   },
   {
     name: 'Vehicle form',
-    roles: ADMIN,
+    roles: ['admin'],
     open: createOpener({ buttons: [MIATA, 'Edit vehicle'], heading: 'Livery' }),
   },
   {
     name: 'Vehicle form',
     state: 'invalid',
-    roles: ADMIN,
+    roles: ['admin'],
     async open(page) {
       await tapButtons(page, 'Create', 'Add vehicle');
       await fillFields(page, { Year: '1850' });
@@ -125,7 +93,7 @@ export const screens = [
   {
     name: 'Vehicle form',
     state: 'discard',
-    roles: ADMIN,
+    roles: ['admin'],
     async open(page) {
       await tapButtons(page, 'Create', 'Add vehicle');
       await fillFields(page, { Year: '1999' });
@@ -135,13 +103,13 @@ export const screens = [
   },
   {
     name: 'Specs form',
-    roles: ADMIN,
+    roles: ['admin'],
     open: createOpener({ buttons: [MIATA, 'Edit specs'], heading: 'Name and value' }),
   },
   {
     name: 'Specs form',
     state: 'reorder',
-    roles: ADMIN,
+    roles: ['admin'],
     open: createOpener({ buttons: [MIATA, 'Edit specs', 'Reorder'], heading: 'Name and value' }),
   },
 ];

@@ -25,12 +25,3 @@ export async function fillFields(scope, valuesByLabel) {
 export function waitForHeading(page, name) {
   return getControl(page, 'heading', name).waitFor();
 }
-
-/** Builds a screen catalog's `open`: it opens `tab`, taps `buttons`, and waits for `heading`. */
-export function createOpener({ tab, buttons = [], heading }) {
-  return async (page) => {
-    if (tab) await openTab(page, tab);
-    await tapButtons(page, ...buttons);
-    await waitForHeading(page, heading);
-  };
-}

@@ -41,7 +41,7 @@ async function loadApp(page, url) {
 
 function createFileActions(page) {
   return {
-    /** Clicks `control`, and answers the picker that it opens with `[{ name, mimeType, buffer }]`. */
+    /** Clicks `control`, and selects `files` (`[{ name, mimeType, buffer }]`) in its picker. */
     async pickFiles(control, files) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
       await chooser.setFiles(files);

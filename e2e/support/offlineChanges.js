@@ -1,17 +1,5 @@
-import { renderTrackPhoto } from '../../dev/artwork/renderPhotos.js';
 import { fillFields, getButton, tapButtons } from './controls.js';
-
-const MIATA = {
-  year: 1999,
-  make: 'Mazda',
-  model: 'Miata',
-  nickname: 'Blue Streak',
-  mileage: 150000,
-};
-
-export function createMiata(garage) {
-  return garage.api.post(`/garages/${garage.id}/vehicles`, MIATA);
-}
+import { createTrackPhotoFile } from './photoFiles.js';
 
 export async function fillServiceForm(page, title) {
   await tapButtons(page, 'Create', 'Log service');
@@ -24,14 +12,27 @@ export async function logService(page, title) {
 }
 
 export async function addPhoto({ page, pickFiles }) {
-  const buffer = renderTrackPhoto(
-    { bodyStyle: 'roadster', paintColor: '#3D8BE0', raceNumber: '42' },
-    'sunset',
-  );
   await tapButtons(page, 'Create', 'Add photo');
-  await pickFiles(getButton(page, 'Choose from library'), [
-    { name: 'grid.png', mimeType: 'image/png', buffer },
-  ]);
+  await pickFiles(getButton(page, 'Choose from library'), [createTrackPhotoFile('sunset')]);
   await fillFields(page, { Caption: 'On the grid' });
   await tapButtons(page, 'Save 1 photo');
+}
+
+export function getSyncBanner(page) {
+  return getButton(page, /^Offline|changes? (pending|not saved)/);
+}
+
+/**
+ * Ends airplane mode, and resolves to the response to the queued POST whose URL ends in
+ * `pathSuffix`. The banner alone proves nothing: online, it hides a change that was just queued.
+ */
+export async function syncQueuedRequest({ page, setAirplaneMode }, pathSuffix) {
+  const isExpectedResponse = (response) =>
+    response.request().method() === 'POST' && response.url().endsWith(pathSuffix);
+  const [response] = await Promise.all([
+    page.waitForResponse(isExpectedResponse),
+    setAirplaneMode(false),
+  ]);
+  await getSyncBanner(page).waitFor({ state: 'hidden' });
+  return response;
 }
