@@ -49,9 +49,9 @@ describe.each([
 
     const response = await ownGarage.sendAsAdmin(field.operation, { [field.path]: otherId });
 
-    const { records, feed } = await ownGarage.readContents();
-    expect(JSON.stringify([response.body, records])).not.toContain(otherId);
-    expect(JSON.stringify([response.body, records, feed])).not.toContain(OTHER_LABEL);
+    const visibleText = JSON.stringify([response.body, await ownGarage.readContents()]);
+    expect(visibleText).not.toContain(otherId);
+    expect(visibleText).not.toContain(OTHER_LABEL);
     expect(await otherGarage.readContents()).toEqual(otherContents);
   });
 });
