@@ -10,7 +10,7 @@ describeBackends((backend) => {
     garagePath = `/garages/${admin.garageId}`;
   });
 
-  const getRefusal = ({ status, data }) => [status, data.error?.code];
+  const getStatusAndCode = ({ status, data }) => [status, data.error?.code];
 
   function changeRole({ user }, role) {
     return admin.http.patch(`${garagePath}/members/${user.id}`, { role });
@@ -37,7 +37,7 @@ describeBackends((backend) => {
       await admin.http.delete('/me'),
     ];
 
-    expect(responses.map(getRefusal)).toEqual(Array(3).fill([409, 'last_admin']));
+    expect(responses.map(getStatusAndCode)).toEqual(Array(3).fill([409, 'last_admin']));
   });
 
   test('an Admin can be demoted once there is another', async () => {
@@ -68,13 +68,19 @@ describeBackends((backend) => {
 
     await admin.http.delete(`${garagePath}/members/${editor.user.id}`);
 
-    expect(getRefusal(await editor.http.get(`${garagePath}/changes`))).toEqual([404, 'not_found']);
+    expect(getStatusAndCode(await editor.http.get(`${garagePath}/changes`))).toEqual([
+      404,
+      'not_found',
+    ]);
   });
 
   test('a deleted garage can no longer be pulled', async () => {
     await admin.http.delete(garagePath);
 
-    expect(getRefusal(await admin.http.get(`${garagePath}/changes`))).toEqual([404, 'not_found']);
+    expect(getStatusAndCode(await admin.http.get(`${garagePath}/changes`))).toEqual([
+      404,
+      'not_found',
+    ]);
   });
 
   test('an invitation stays closed until its address is confirmed', async () => {
@@ -85,7 +91,21 @@ describeBackends((backend) => {
     const response = await http.post(`/invites/${invites[0].id}/accept`);
 
     expect(invites).toMatchObject([{ role: 'viewer', garageName: null }]);
-    expect(getRefusal(response)).toEqual([403, 'email_not_verified']);
+    expect(getStatusAndCode(response)).toEqual([403, 'email_not_verified']);
+  });
+
+  test('sending or revoking an invitation advances the revision', async () => {
+    const pullRevision = async () => (await admin.pullChanges()).records.garages[0].revision;
+    const initialRevision = await pullRevision();
+
+    const { data: invite } = await admin.http.post(`${garagePath}/invites`, {
+      email: 'grid@example.com',
+      role: 'viewer',
+    });
+    expect(await pullRevision()).toBe(initialRevision + 1);
+
+    await admin.http.delete(`/invites/${invite.id}`);
+    expect(await pullRevision()).toBe(initialRevision + 2);
   });
 
   test('a second invitation to an address replaces the first', async () => {

@@ -20,6 +20,12 @@ function serializeInvite({ token, ...invite }) {
   return invite;
 }
 
+/** Invitations are not replicated: the new revision makes an Admin's app fetch them again. */
+function publishInviteChange(state, { garageId }) {
+  const garage = state.garages.get(garageId);
+  garage.commitReplica(garage.replica);
+}
+
 function createInvite(request) {
   const { state, user, body } = request;
   const garage = authorizeGarage(request, 'admin');
@@ -40,6 +46,7 @@ function createInvite(request) {
   };
   const isReplaced = (other) => other.garageId === garage.id && other.email === email;
   state.invites = [...state.invites.filter((other) => !isReplaced(other)), invite];
+  publishInviteChange(state, invite);
   return { status: 201, body: serializeInvite(invite) };
 }
 
@@ -70,6 +77,7 @@ function revokeInvite(request) {
   const invite = getPendingInvite(request);
   request.state.garages.get(invite.garageId).requireRole(request.user, 'admin');
   invite.status = 'revoked';
+  publishInviteChange(request.state, invite);
   return { status: 204 };
 }
 
@@ -94,7 +102,9 @@ function acceptInvite({ state, user }, invite) {
 }
 
 function declineInvite(request) {
-  getOwnInvite(request).status = 'revoked';
+  const invite = getOwnInvite(request);
+  invite.status = 'revoked';
+  publishInviteChange(request.state, invite);
   return { status: 204 };
 }
 
