@@ -43,6 +43,14 @@ test.each([
   expect(row.values).toMatchObject({ name: 'Ölfilter', qtyOnHand: '2', unitCost: '12.5' });
 });
 
+test('79 parts numbered "na" stay 79 new parts', () => {
+  const lines = Array.from({ length: 79 }, (_, index) => `Shim ${index},na,`);
+
+  const preview = previewFile(['Part Description,Part # OEM,', ...lines].join('\r\n'));
+
+  expect(listStatuses(preview)).toEqual(Array(79).fill('new'));
+});
+
 test('reads a workshop list with placeholders for part numbers and a trailing empty header', () => {
   const placeholders = ['na', 'NA', 'n/a', 'None', '-', '?', 'na'];
   const lines = [
