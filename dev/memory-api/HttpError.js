@@ -1,4 +1,4 @@
-/** Thrown by a route to answer with the API's error format. */
+/** Thrown by a route to respond with the API's error format. */
 export class HttpError extends Error {
   constructor(status, code, fields) {
     super(`Request refused with ${status} ${code}`);
@@ -6,7 +6,7 @@ export class HttpError extends Error {
   }
 }
 
-/** Returns `value`, or answers 404 when it is missing. */
+/** Returns `value`, or throws a 404 when it is missing. */
 export function requireFound(value) {
   if (!value) throw new HttpError(404, 'not_found');
   return value;

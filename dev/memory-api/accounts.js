@@ -30,7 +30,7 @@ export function serializeUser({ password, ...user }) {
   return { ...user, hasPassword: password !== null };
 }
 
-/** Returns the sign-in reply. */
+/** Returns the sign-in response. */
 export function startSession(state, user) {
   const tokens = { accessToken: randomUUID(), refreshToken: randomUUID() };
   state.sessions.push({ ...tokens, userId: user.id });

@@ -54,7 +54,7 @@ export function createMemoryApi() {
     /** `{ kind, to, code, token }`, oldest first. */
     sentMail: state.sentMail,
 
-    /** Creates a user with a confirmed address, and returns the sign-in reply. */
+    /** Creates a user with a confirmed address, and returns the sign-in response. */
     seedUser: (fields) =>
       startSession(state, createUser(state, { emailVerified: true, ...fields })),
     /** `members` is `[{ userId, role }]`; `records` holds complete records by collection. */

@@ -58,7 +58,7 @@ test('ends streams and fails requests while unreachable', async () => {
   await expect(client.get('/me')).rejects.toMatchObject({ code: 'ERR_NETWORK' });
 });
 
-test('answers 401 after sessions are revoked', async () => {
+test('responds with 401 after sessions are revoked', async () => {
   api.revokeSessions();
 
   await expect(client.get('/me')).rejects.toMatchObject({

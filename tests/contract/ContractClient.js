@@ -105,7 +105,7 @@ class ContractClient {
     return data;
   }
 
-  /** Like `verifyPrediction`, and asserts that the API succeeds or answers `expectedErrorCode`. */
+  /** Like `verifyPrediction`, and asserts that the API succeeds or returns `expectedErrorCode`. */
   async syncMutation(mutation, { expectedErrorCode } = {}) {
     const body = await this.verifyPrediction(mutation);
     expect(body.error?.code).toBe(expectedErrorCode);

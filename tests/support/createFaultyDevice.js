@@ -9,7 +9,7 @@ export function createFaults() {
     interceptFetch: null,
     /** In characters, over all stored values. */
     storageQuota: Infinity,
-    /** The process is killed in place of the write that follows this many. */
+    /** The number of writes that succeed before the process is killed. */
     writesUntilKill: Infinity,
   };
 }
