@@ -41,6 +41,15 @@ export const screens = [
     open: createOpener({ buttons: ['Create an account'], heading: 'Create an account' }),
   },
   {
+    name: 'Sign up',
+    state: 'invalid',
+    garage: 'signedOut',
+    async open(page) {
+      await tapButtons(page, 'Create an account', 'Create account');
+      await page.getByText('Enter an e-mail address.').waitFor();
+    },
+  },
+  {
     name: 'Check your e-mail',
     garage: 'signedOut',
     async open(page) {

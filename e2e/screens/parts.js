@@ -1,5 +1,5 @@
-import { fillFields, openTab, tapButtons, waitForHeading } from '../support/controls.js';
-import { buildFirstLoadEntries } from '../support/openers.js';
+import { openTab, tapButtons, waitForHeading } from '../support/controls.js';
+import { buildFirstLoadEntries, closeChangedForm } from '../support/openers.js';
 import { createRecord } from '../support/records.js';
 import { EXTREME_NAMES } from '../support/seedExtremesGarage.js';
 
@@ -103,9 +103,7 @@ export const screens = [
     roles: ['admin'],
     async open(page) {
       await tapButtons(page, 'Create', 'Add part');
-      await fillFields(page, { Name: 'Fuel pump' });
-      await tapButtons(page, 'Close');
-      await waitForHeading(page, 'Discard changes?');
+      await closeChangedForm(page, { Name: 'Fuel pump' });
     },
   },
 ];

@@ -1,5 +1,5 @@
-import { getButton, tapButtons } from '../support/controls.js';
-import { createVehicleTabOpener } from '../support/openers.js';
+import { getButton, tapButtons, waitForHeading } from '../support/controls.js';
+import { closeChangedForm, createVehicleTabOpener } from '../support/openers.js';
 import { createTrackPhotoFile } from '../support/photoFiles.js';
 import { createMiata } from '../support/vehicleScreens.js';
 
@@ -64,6 +64,15 @@ export const screens = [
     open: (_page, { phone }) => openReview(phone, ['noon', 'sunset', 'night']),
   },
   {
+    name: 'Add photos',
+    state: 'discard',
+    roles: ['admin'],
+    async open(page, { phone }) {
+      await openReview(phone, ['noon']);
+      await closeChangedForm(page, { Caption: 'On the grid' });
+    },
+  },
+  {
     name: 'Crop photo',
     roles: ['admin'],
     async open(page, { phone }) {
@@ -84,5 +93,27 @@ export const screens = [
     state: 'caption',
     roles: ['admin'],
     open: createPhotosOpener('Photo: Cool-down lap', 'Photo options', 'Edit caption'),
+  },
+  {
+    name: 'Photo viewer',
+    state: 'delete',
+    roles: ['admin'],
+    async open(page) {
+      await createPhotosOpener('Photo: Cool-down lap', 'Photo options', 'Delete photo')(page);
+      await waitForHeading(page, 'Delete this photo?');
+    },
+  },
+  {
+    name: 'Photo viewer',
+    state: 'removed',
+    garage: 'empty',
+    async open(page, { garage }) {
+      const vehicle = await createMiata(garage);
+      const { id } = await garage.api.uploadPhoto(vehicle.id, createTrackPhotoFile('noon').buffer);
+      await createPhotosOpener(/^Photo from/)(page);
+      await waitForHeading(page, '1 of 1');
+      await garage.api.delete(`/photos/${id}`);
+      await waitForHeading(page, 'No longer here');
+    },
   },
 ];

@@ -1,4 +1,4 @@
-import { fillFields, getButton, tapButtons } from '../support/controls.js';
+import { fillFields, getButton, tapButtons, waitForHeading } from '../support/controls.js';
 import { createVehicleTabOpener } from '../support/openers.js';
 import { EXTREME_NAMES } from '../support/seedExtremesGarage.js';
 import { createMiata, openVehicleTab } from '../support/vehicleScreens.js';
@@ -90,6 +90,19 @@ export const screens = [
   },
   { name: 'Service entry', open: createHistoryOpener(/^Rear pads and fluid/) },
   { name: 'Service entry', ...EXTREMES, open: createExtremesOpener(EXTREME_ENTRY) },
+  {
+    name: 'Service entry',
+    state: 'removed',
+    garage: 'empty',
+    async open(page, { garage }) {
+      const vehicle = await createMiata(garage);
+      const entry = { date: '2025-09-08', mileage: 149_000, type: 'oil', title: 'Oil change' };
+      const { id } = await garage.api.post(`/vehicles/${vehicle.id}/service-entries`, entry);
+      await createHistoryOpener(/^Oil change/)(page);
+      await garage.api.delete(`/service-entries/${id}`);
+      await waitForHeading(page, 'No longer here');
+    },
+  },
   {
     name: 'Service entry',
     state: 'delete',

@@ -1,5 +1,5 @@
-import { fillFields, openTab, tapButtons, waitForHeading } from '../support/controls.js';
-import { buildFirstLoadEntries } from '../support/openers.js';
+import { openTab, tapButtons } from '../support/controls.js';
+import { buildFirstLoadEntries, closeChangedForm, createOpener } from '../support/openers.js';
 import { createRecord } from '../support/records.js';
 
 async function openShopping(page) {
@@ -48,6 +48,16 @@ export const screens = [
   { name: 'Shopping list', state: 'extremes', garage: 'extremes', open: openShopping },
   ...buildFirstLoadEntries('Shopping list', 'Shopping'),
   { name: 'Shopping list', state: 'item menu', roles: ['admin'], open: openItemMenu },
+  {
+    name: 'Shopping list',
+    state: 'delete',
+    roles: ['admin'],
+    open: createOpener({
+      tab: 'Shopping',
+      buttons: [/^Front rotor ×/, /^Delete/],
+      heading: 'Delete this item?',
+    }),
+  },
   { name: 'Shopping list', state: 'add to stock', ...PICKED_UP_SETUP, open: openStockOffer },
   {
     name: 'Shopping list',
@@ -89,9 +99,7 @@ export const screens = [
     roles: ['admin'],
     async open(page) {
       await openItemForm(page);
-      await fillFields(page, { Notes: 'Dealer only' });
-      await tapButtons(page, 'Close');
-      await waitForHeading(page, 'Discard changes?');
+      await closeChangedForm(page, { Notes: 'Dealer only' });
     },
   },
 ];

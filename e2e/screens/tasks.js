@@ -1,6 +1,6 @@
 import { getButton, getControl, openTab, tapButtons, waitForHeading } from '../support/controls.js';
-import { createOpener } from '../support/openers.js';
-import { createVehicle } from '../support/records.js';
+import { buildFirstLoadEntries, closeChangedForm, createOpener } from '../support/openers.js';
+import { createRecord, createVehicle } from '../support/records.js';
 import { EXTREME_NAMES } from '../support/seedExtremesGarage.js';
 
 const TASK = /^Front brakes before the enduro/;
@@ -57,6 +57,7 @@ export const screens = [
       await waitForHeading(page, 'Done. Log it?');
     },
   },
+  ...buildFirstLoadEntries('Tasks', 'Tasks'),
   { name: 'Task', open: createTasksOpener([TASK], 'Parts') },
   {
     name: 'Task',
@@ -64,7 +65,42 @@ export const screens = [
     garage: 'extremes',
     open: createTasksOpener([EXTREME_TASK], 'Task'),
   },
+  {
+    name: 'Task',
+    state: 'delete',
+    roles: ['admin'],
+    open: createTasksOpener([TASK, 'Delete task'], 'Delete this task?'),
+  },
+  {
+    name: 'Task',
+    state: 'removed',
+    garage: 'empty',
+    async open(page, { garage }) {
+      const { id } = await createRecord(garage, 'tasks', { title: 'Bleed brakes' });
+      await createTasksOpener([/^Bleed brakes/], 'Task')(page);
+      await garage.api.delete(`/tasks/${id}`);
+      await waitForHeading(page, 'No longer here');
+    },
+  },
   { name: 'Task form', roles: ['admin'], open: createTasksOpener([TASK, 'Edit task'], 'When') },
+  {
+    name: 'Task form',
+    state: 'invalid',
+    roles: ['admin'],
+    async open(page) {
+      await tapButtons(page, 'Create', 'Add task', 'Save');
+      await page.getByText('Enter what needs doing.').waitFor();
+    },
+  },
+  {
+    name: 'Task form',
+    state: 'discard',
+    roles: ['admin'],
+    async open(page) {
+      await tapButtons(page, 'Create', 'Add task');
+      await closeChangedForm(page, { Title: 'Order decals' });
+    },
+  },
   {
     name: 'Task form',
     state: 'part picker',

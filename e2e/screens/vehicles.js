@@ -1,5 +1,5 @@
 import { fillFields, getButton, tapButtons, waitForHeading } from '../support/controls.js';
-import { buildFirstLoadEntries, createOpener } from '../support/openers.js';
+import { buildFirstLoadEntries, closeChangedForm, createOpener } from '../support/openers.js';
 import { createVehicle } from '../support/records.js';
 import { EXTREME_NAMES } from '../support/seedExtremesGarage.js';
 
@@ -96,9 +96,7 @@ export const screens = [
     roles: ['admin'],
     async open(page) {
       await tapButtons(page, 'Create', 'Add vehicle');
-      await fillFields(page, { Year: '1999' });
-      await tapButtons(page, 'Close');
-      await waitForHeading(page, 'Discard changes?');
+      await closeChangedForm(page, { Year: '1999' });
     },
   },
   {

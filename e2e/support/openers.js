@@ -1,4 +1,4 @@
-import { getButton, openTab, tapButtons, waitForHeading } from './controls.js';
+import { fillFields, getButton, openTab, tapButtons, waitForHeading } from './controls.js';
 import { openVehicleTab } from './vehicleScreens.js';
 
 /** Builds a catalog entry's `open`: it opens `tab`, taps `buttons`, and waits for `heading`. */
@@ -16,6 +16,13 @@ export function createVehicleTabOpener(tabName, buttonNames = [], vehicleName = 
     await openVehicleTab(page, tabName, vehicleName);
     for (const name of buttonNames) await getButton(page, name).first().click();
   };
+}
+
+/** Changes the open form's fields and closes it, which shows "Discard changes?". */
+export async function closeChangedForm(page, valuesByLabel) {
+  await fillFields(page, valuesByLabel);
+  await tapButtons(page, 'Close');
+  await waitForHeading(page, 'Discard changes?');
 }
 
 /** Opens a second garage, of which the phone has no cache. `handleRoute` intercepts its pull. */
