@@ -1,12 +1,4 @@
-import {
-  act,
-  cleanup,
-  fireEvent,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createMemoryApi } from '../../dev/memory-api/index.js';
 import { App } from '../../src/App.js';
@@ -22,7 +14,6 @@ const ACCOUNT = { ...buildUser(), password: TEST_PASSWORD };
 const openMemoryApis = [];
 
 afterEach(async () => {
-  cleanup();
   await Promise.all(openMemoryApis.splice(0).map((memoryApi) => memoryApi.close()));
 });
 

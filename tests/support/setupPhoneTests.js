@@ -1,6 +1,10 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own hook yields to the event loop before it unmounts, so the stack navigator's
+// pending animation frames would update state outside `act`. This hook is registered first.
+afterEach(cleanupAsync);
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock.js'));
 jest.mock('react-native-keyboard-controller', () =>
