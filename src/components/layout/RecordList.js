@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
@@ -28,7 +29,8 @@ export function RecordList(listProps) {
       contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // Only a drag closes the keyboard: a list that scrolls itself during a search must not.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       refreshing={isRefreshing}
       onRefresh={refreshGarage}
       {...listProps}
