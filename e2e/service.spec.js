@@ -293,6 +293,14 @@ test('a history of 5,000 entries renders only the rows near the screen, and find
   await expect(rows.first()).toContainText('Job #4999');
   expect(await rows.count()).toBeLessThan(40);
 
-  await page.getByRole('searchbox').fill('#0');
+  await rows.first().hover();
+  await page.mouse.wheel(0, 100_000);
+  await expect(getButton(page, /^Job #4999/)).toBeHidden();
+  expect(await rows.count()).toBeLessThan(40);
+
+  // The first character scrolls the list back to its top, and the search box must keep the focus.
+  await page.getByRole('searchbox').pressSequentially('#');
+  await expect(getButton(page, /^Job #4999/)).toBeInViewport();
+  await page.keyboard.type('0');
   await expect(rows).toHaveText([/^Job #0/]);
 });

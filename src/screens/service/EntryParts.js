@@ -3,17 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ActionRow } from '../../components/cards/ActionRow.js';
 import { RowGroup } from '../../components/cards/Card.js';
-import { Chevron, ListRow } from '../../components/cards/ListRow.js';
+import { Chevron } from '../../components/cards/ListRow.js';
 import { Badge, BadgeRow } from '../../components/ui/Badge.js';
-import { Row } from '../../components/ui/Flex.js';
 import { PendingBadge } from '../../components/ui/PendingBadge.js';
 import { Section } from '../../components/ui/Section.js';
 import { Text } from '../../components/ui/Text.js';
-import { formatMoney, formatUnitCost, joinDetails } from '../../domain/format.js';
+import { formatUnitCost, joinDetails } from '../../domain/format.js';
 import { getServicePartCost } from '../../domain/service/costs.js';
 import { describeFitting, getServicePartTitle } from '../../domain/service/descriptions.js';
 import { sortServiceParts } from '../../domain/service/history.js';
 import { useGarage } from '../../hooks/useGarage.js';
+import { CostRow } from './CostRow.js';
 
 function EntryPartRow({ servicePart, mileageUnit }) {
   const navigation = useNavigation();
@@ -22,19 +22,11 @@ function EntryPartRow({ servicePart, mileageUnit }) {
   const openEditor = () => navigation.navigate('ServicePartForm', { servicePartId: id });
 
   return (
-    <ListRow
+    <CostRow
       title={getServicePartTitle(servicePart)}
       subtitle={joinDetails(position, cost && `${formatUnitCost(cost, garage.currency)} each`)}
-      trailing={
-        <Row gap={8}>
-          {cost && (
-            <Text variant="secondaryStrong">
-              {formatMoney(getServicePartCost(servicePart), garage.currency)}
-            </Text>
-          )}
-          {canEdit && <Chevron />}
-        </Row>
-      }
+      cost={getServicePartCost(servicePart)}
+      trailing={canEdit && <Chevron />}
       onPress={canEdit ? openEditor : undefined}
     >
       {(hasOwnDate || hasOwnMileage) && (
@@ -46,7 +38,7 @@ function EntryPartRow({ servicePart, mileageUnit }) {
         {servicePart.isRemoved && <Badge label="Removed" />}
         <PendingBadge id={id} />
       </BadgeRow>
-    </ListRow>
+    </CostRow>
   );
 }
 

@@ -31,7 +31,7 @@ export function SpendingCard({ vehicleId, entries, partsByEntryId }) {
       onPress={() => navigation.navigate('Spending', { vehicleId })}
     >
       <Card>
-        <Row gap={20}>
+        <Row shouldWrap style={{ columnGap: 20 }}>
           <Column style={{ flexShrink: 1 }}>
             <Text variant="label">Last 12 months</Text>
             <Text variant="hero">{totalText}</Text>

@@ -1,5 +1,4 @@
 import { Card, RowGroup } from '../../components/cards/Card.js';
-import { ListRow } from '../../components/cards/ListRow.js';
 import { ScrollBody } from '../../components/layout/ScrollBody.js';
 import { Column, Row } from '../../components/ui/Flex.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
@@ -14,6 +13,7 @@ import {
 } from '../../domain/format.js';
 import { SERVICE_TYPE_LABELS } from '../../domain/labels.js';
 import { useGarage } from '../../hooks/useGarage.js';
+import { CostRow } from './CostRow.js';
 import { ServiceTypeTile } from './ServiceTypeTile.js';
 import { SpendingChart } from './SpendingChart.js';
 
@@ -77,11 +77,11 @@ export function SpendingReport({ title, spending, periodUnit }) {
       <Section title={`By ${periodUnit}`}>
         <RowGroup>
           {listedPeriods.map((row) => (
-            <ListRow
+            <CostRow
               key={row.period}
               title={formats.formatName(row.period)}
               subtitle={formatCount(row.entryCount, 'entry', 'entries')}
-              trailing={<Text variant="secondaryStrong">{formatMoney(row.total, currency)}</Text>}
+              cost={row.total}
             />
           ))}
         </RowGroup>

@@ -10,6 +10,7 @@ import { TextButton } from '../../../components/ui/TextButton.js';
 import { findLastEntry } from '../../../domain/service/history.js';
 import { appendMissingDrafts, copyPartDrafts } from '../../../domain/service/partDrafts.js';
 import { useDevice } from '../../../hooks/useDevice.js';
+import { useIsCompact } from '../../../hooks/useIsCompact.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useRecordsBy } from '../../../hooks/useRecordsBy.js';
 import { USER_EDIT } from './formValues.js';
@@ -57,6 +58,7 @@ function SameAsLastTimeButton() {
 /** The "Parts used" section. With `shouldAddPart` it opens the part picker at once. */
 export function PartsField({ originalParts, isNewEntry, shouldAddPart }) {
   const { drafts, error, addDraft, editDraft, stepQuantity } = usePartDrafts(originalParts);
+  const isCompact = useIsCompact();
   const addFirstDraft = useEffectEvent(addDraft);
 
   useEffect(() => {
@@ -71,7 +73,7 @@ export function PartsField({ originalParts, isNewEntry, shouldAddPart }) {
   );
 
   return (
-    <Section title="Parts used" trailing={buttons}>
+    <Section title={isCompact ? 'Parts' : 'Parts used'} trailing={buttons}>
       <Notice message={(error?.root ?? error)?.message} tone="danger" />
       <RowGroup>
         {drafts.map((draft, index) => (
