@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { BadgeRow } from '../../components/ui/Badge.js';
-import { PendingBadge } from '../../components/ui/PendingBadge.js';
+import { PendingBadgeRow } from '../../components/ui/PendingBadge.js';
 import { getEntryCost } from '../../domain/service/costs.js';
 import { describeEntry } from '../../domain/service/descriptions.js';
 import { useRecordsBy } from '../../hooks/useRecordsBy.js';
@@ -21,9 +20,7 @@ export const EntryRow = memo(function EntryRow({ entry, mileageUnit }) {
       cost={getEntryCost(entry, serviceParts)}
       onPress={() => navigation.navigate('ServiceEntry', { entryId: entry.id })}
     >
-      <BadgeRow>
-        <PendingBadge id={entry.id} />
-      </BadgeRow>
+      <PendingBadgeRow id={entry.id} />
     </CostRow>
   );
 });

@@ -21,10 +21,10 @@ import { mergePartValues } from '../../../domain/service/partDrafts.js';
 import { projectStock } from '../../../domain/service/warnings.js';
 import { quantityField, servicePartSchema } from '../../../domain/validation/index.js';
 import { useRecord } from '../../../hooks/useRecord.js';
-import { useValidatedForm } from '../../../hooks/useValidatedForm.js';
-import { useParsedValue, USER_EDIT } from './formValues.js';
+import { USER_EDIT, useValidatedForm } from '../../../hooks/useValidatedForm.js';
 import { formatMoneyInput, MoneyField } from './MoneyField.js';
 import { useConfirmPartDeletion } from './useConfirmPartDeletion.js';
+import { useParsedValue } from './useParsedValue.js';
 
 const POSITIONS = ['Front', 'Rear', 'Front left', 'Front right', 'Rear left', 'Rear right'];
 

@@ -13,7 +13,7 @@ import { useDevice } from '../../../hooks/useDevice.js';
 import { useIsCompact } from '../../../hooks/useIsCompact.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useRecordsBy } from '../../../hooks/useRecordsBy.js';
-import { USER_EDIT } from './formValues.js';
+import { USER_EDIT } from '../../../hooks/useValidatedForm.js';
 import { PartDraftRow } from './PartDraftRow.js';
 import { usePartDrafts } from './usePartDrafts.js';
 

@@ -25,12 +25,12 @@ import { useSubmit } from '../../../hooks/useSubmit.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { useValidatedForm } from '../../../hooks/useValidatedForm.js';
 import { CompletedTasksField } from './CompletedTasksField.js';
-import { useParsedValue } from './formValues.js';
 import { MoneyField } from './MoneyField.js';
 import { PartsField } from './PartsField.js';
 import { ServiceVehicleField } from './ServiceVehicleField.js';
 import { useCompletableTasks } from './useCompletableTasks.js';
 import { useInitialValues } from './useInitialValues.js';
+import { useParsedValue } from './useParsedValue.js';
 
 const formSchema = v.object({ ...serviceEntrySchema.entries, taskIds: v.array(v.string()) });
 

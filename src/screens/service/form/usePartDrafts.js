@@ -8,8 +8,8 @@ import { mileageField } from '../../../domain/validation/index.js';
 import { useDevice } from '../../../hooks/useDevice.js';
 import { useReturnedParam } from '../../../hooks/useReturnedParam.js';
 import { useSheets } from '../../../hooks/useSheets.js';
-import { useParsedValue } from './formValues.js';
 import { useConfirmPartDeletion } from './useConfirmPartDeletion.js';
+import { useParsedValue } from './useParsedValue.js';
 
 /** The service form's `parts` and the actions that change them. */
 export function usePartDrafts(originalParts) {

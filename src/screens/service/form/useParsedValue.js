@@ -1,9 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
-/** Options that make react-hook-form's setValue count as the user's own edit. */
-export const USER_EDIT = { shouldDirty: true, shouldValidate: true };
-
 /** Watches the field `name` and returns the output of `schema`, or null while it is invalid. */
 export function useParsedValue({ control, name, schema }) {
   const result = v.safeParse(schema, useWatch({ control, name }));
