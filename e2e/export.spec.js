@@ -12,10 +12,10 @@ import {
   openExportFromHistory,
 } from './support/exportScreen.js';
 import { expect, test } from './support/fixtures.js';
-import { createMiata } from './support/vehicleScreens.js';
+import { createBlueStreak } from './support/records.js';
 
 async function seedVehicle(garage) {
-  const vehicle = await createMiata(garage);
+  const vehicle = await createBlueStreak(garage);
   await garage.api.post(`/vehicles/${vehicle.id}/service-entries`, {
     date: '2025-09-08',
     mileage: 149000,

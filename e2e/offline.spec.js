@@ -1,12 +1,13 @@
 import { expect, test } from './support/fixtures.js';
 import { fillServiceForm, getSyncBanner, logService } from './support/offlineChanges.js';
-import { createMiata, openVehicleTab } from './support/vehicleScreens.js';
+import { createBlueStreak } from './support/records.js';
+import { openVehicleTab } from './support/vehicleScreens.js';
 
 const getPendingBanner = (page) => page.getByRole('button', { name: 'Offline · 1 change pending' });
 
 /** Resolves, once the phone shows the new vehicle, to a function that lists its entries' titles. */
 async function addVehicle(garage, page) {
-  const { id } = await createMiata(garage);
+  const { id } = await createBlueStreak(garage);
   await expect(page.getByRole('button', { name: /Blue Streak/ })).toBeVisible();
   return async () =>
     (await garage.api.get(`/vehicles/${id}/service-entries`)).map(({ title }) => title);

@@ -2,11 +2,12 @@ import { fillFields, getButton, tapButtons } from './support/controls.js';
 import { dragFingers } from './support/dragFingers.js';
 import { expect, test } from './support/fixtures.js';
 import { createRotatedJpeg, createTrackPhotoFile, inspectImage } from './support/photoFiles.js';
-import { createMiata, openVehicleTab } from './support/vehicleScreens.js';
+import { createBlueStreak } from './support/records.js';
+import { openVehicleTab } from './support/vehicleScreens.js';
 
 /** Creates the Miata with one photo for each of `lightings`, which is also its caption. */
 async function seedGallery(garage, lightings = []) {
-  const vehicle = await createMiata(garage);
+  const vehicle = await createBlueStreak(garage);
   for (const lighting of lightings) {
     await garage.api.uploadPhoto(vehicle.id, createTrackPhotoFile(lighting).buffer, {
       caption: lighting,

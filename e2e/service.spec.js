@@ -1,13 +1,14 @@
-import { fillFields, getButton, getControl, tapButtons } from './support/controls.js';
+import { fillFields, getButton, getControl, openTab, tapButtons } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { pickDate } from './support/pickDate.js';
-import { createMiata, openVehicleTab } from './support/vehicleScreens.js';
+import { createBlueStreak, createRecord, createVehicle, listRecords } from './support/records.js';
+import { openVehicleTab } from './support/vehicleScreens.js';
 
 /** Creates the Miata and 3 oil filters, and returns API shortcuts for them. */
 async function seedGarage(garage, vehicleValues) {
   const { api } = garage;
-  const vehicle = await createMiata(garage, vehicleValues);
-  const part = await api.post(`/garages/${garage.id}/parts`, {
+  const vehicle = await createBlueStreak(garage, vehicleValues);
+  const part = await createRecord(garage, 'parts', {
     name: 'Oil filter',
     qtyOnHand: 3,
     unitCost: 8.95,
@@ -25,8 +26,7 @@ async function seedGarage(garage, vehicleValues) {
     listEntries: () => api.get(`${entriesPath}?include=parts`),
     getStock: async () => (await api.get(`/parts/${part.id}`)).qtyOnHand,
     getMileage: async () => (await api.get(`/vehicles/${vehicle.id}`)).mileage,
-    createTask: (values) =>
-      api.post(`/garages/${garage.id}/tasks`, { vehicleId: vehicle.id, ...values }),
+    createTask: (values) => createRecord(garage, 'tasks', { vehicleId: vehicle.id, ...values }),
   };
 }
 
@@ -53,7 +53,7 @@ test('Acceptance check 3: a service that uses 1 of 3 oil filters leaves 2', asyn
   await expect(getButton(page, /^Oil change/)).toContainText('1 part');
   await expect.poll(getStock).toBe('2');
   await tapButtons(page, 'Back');
-  await page.getByRole('tab', { name: 'Parts', exact: true }).click();
+  await openTab(page, 'Parts');
   await tapButtons(page, /Oil filter/);
   await expect(page.getByLabel(/^2 on hand/).last()).toBeVisible();
 });
@@ -119,7 +119,7 @@ for (const [route, taps] of Object.entries({
     page,
     garage,
   }) => {
-    await createMiata(garage, { nickname: 'Spare car' });
+    await createVehicle(garage, { nickname: 'Spare car' });
     const { createOilChange, getStock, listEntries } = await seedGarage(garage);
     await createOilChange();
     await expect(getButton(page, /Blue Streak/)).toBeVisible();
@@ -266,7 +266,7 @@ test('every service write works offline, survives a restart and syncs without a 
       { title: 'Oil change', mileage: 150_200, parts: [{ quantity: '2', mileage: 150_100 }] },
     ]);
   const [entry] = await listEntries();
-  const feed = await garage.api.get(`/garages/${garage.id}/feed`);
+  const feed = await listRecords(garage, 'feed');
   expect(await getStock()).toBe('1');
   expect(await garage.api.get(`/tasks/${task.id}`)).toMatchObject({ serviceEntryId: entry.id });
   expect(feed.filter((event) => event.isOverwrite)).toEqual([]);

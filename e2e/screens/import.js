@@ -1,6 +1,7 @@
 import { chooseCsvFile } from '../support/chooseCsvFile.js';
 import { openTab, tapButtons, waitForHeading } from '../support/controls.js';
-import { createMiata, openVehicleTab } from '../support/vehicleScreens.js';
+import { createBlueStreak } from '../support/records.js';
+import { openVehicleTab } from '../support/vehicleScreens.js';
 
 const SPARES_LINES = [
   'Description,Part number,On hand,Location',
@@ -83,7 +84,7 @@ export const screens = [
     state: 'removed',
     garage: 'empty',
     async open(page, { garage }) {
-      const { id } = await createMiata(garage);
+      const { id } = await createBlueStreak(garage);
       await openHistoryStart(page);
       await garage.api.delete(`/vehicles/${id}`);
       await waitForHeading(page, 'No longer here');

@@ -1,12 +1,11 @@
 import { addPhoto, logService } from '../support/offlineChanges.js';
-import { listRecords } from '../support/records.js';
-import { createMiata } from '../support/vehicleScreens.js';
+import { createBlueStreak, listRecords } from '../support/records.js';
 
 const WITH_CHANGES = {
   name: 'Pending changes',
   garage: 'empty',
   roles: ['admin'],
-  arrange: ({ garage }) => createMiata(garage),
+  arrange: ({ garage }) => createBlueStreak(garage),
 };
 
 async function openFromBanner(page, name) {

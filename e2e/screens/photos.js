@@ -1,7 +1,7 @@
 import { getButton, tapButtons, waitForHeading } from '../support/controls.js';
 import { closeChangedForm, createVehicleTabOpener } from '../support/openers.js';
 import { createTrackPhotoFile } from '../support/photoFiles.js';
-import { createMiata } from '../support/vehicleScreens.js';
+import { createBlueStreak } from '../support/records.js';
 
 const createPhotosOpener = (...buttonNames) => createVehicleTabOpener('Photos', buttonNames);
 const openAddPhotos = createPhotosOpener('Add photos');
@@ -18,7 +18,7 @@ export const screens = [
     name: 'Photos',
     state: 'empty',
     garage: 'empty',
-    arrange: ({ garage }) => createMiata(garage),
+    arrange: ({ garage }) => createBlueStreak(garage),
     open: createPhotosOpener(),
   },
   {
@@ -108,7 +108,7 @@ export const screens = [
     state: 'removed',
     garage: 'empty',
     async open(page, { garage }) {
-      const vehicle = await createMiata(garage);
+      const vehicle = await createBlueStreak(garage);
       const { id } = await garage.api.uploadPhoto(vehicle.id, createTrackPhotoFile('noon').buffer);
       await createPhotosOpener(/^Photo from/)(page);
       await waitForHeading(page, '1 of 1');

@@ -1,9 +1,14 @@
 import { fillFields, getButton, tapButtons, waitForHeading } from '../support/controls.js';
 import { createVehicleTabOpener } from '../support/openers.js';
+import { createBlueStreak } from '../support/records.js';
 import { EXTREME_NAMES } from '../support/seedExtremesGarage.js';
-import { createMiata, openVehicleTab } from '../support/vehicleScreens.js';
+import { openVehicleTab } from '../support/vehicleScreens.js';
 
-const EMPTY = { state: 'empty', garage: 'empty', arrange: ({ garage }) => createMiata(garage) };
+const EMPTY = {
+  state: 'empty',
+  garage: 'empty',
+  arrange: ({ garage }) => createBlueStreak(garage),
+};
 const EXTREMES = { state: 'extremes', garage: 'extremes' };
 const EXTREME_ENTRY = new RegExp(EXTREME_NAMES.serviceEntry);
 
@@ -95,7 +100,7 @@ export const screens = [
     state: 'removed',
     garage: 'empty',
     async open(page, { garage }) {
-      const vehicle = await createMiata(garage);
+      const vehicle = await createBlueStreak(garage);
       const entry = { date: '2025-09-08', mileage: 149_000, type: 'oil', title: 'Oil change' };
       const { id } = await garage.api.post(`/vehicles/${vehicle.id}/service-entries`, entry);
       await createHistoryOpener(/^Oil change/)(page);

@@ -13,3 +13,8 @@ export function listRecords(garage, resource) {
 export function createVehicle(garage, values) {
   return createRecord(garage, 'vehicles', { ...MIATA, ...values });
 }
+
+/** Creates MIATA with the nickname "Blue Streak". */
+export function createBlueStreak(garage, values) {
+  return createVehicle(garage, { nickname: 'Blue Streak', ...values });
+}
