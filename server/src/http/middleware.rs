@@ -2,6 +2,7 @@ use std::any::Any;
 use std::time::Duration;
 
 use axum::Router;
+use axum::body::HttpBody;
 use axum::extract::{DefaultBodyLimit, Request};
 use axum::http::{HeaderValue, header};
 use axum::middleware::{Next, from_fn, map_request};
@@ -24,8 +25,9 @@ const MAX_JSON_BODY_BYTES: usize = 1024 * 1024;
 const MIN_COMPRESSED_BYTES: u16 = 1400;
 const GZIP_LEVEL: i32 = 4;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
-/// A photo on a weak signal takes minutes. `BODY_IDLE_TIMEOUT` ends an upload that has stalled.
-const UPLOAD_TIMEOUT: Duration = Duration::from_secs(600);
+/// A photo or an import on a weak signal takes minutes. `BODY_IDLE_TIMEOUT` ends one that stalls.
+const LARGE_REQUEST_TIMEOUT: Duration = Duration::from_secs(600);
+const MAX_SMALL_BODY_BYTES: u64 = 16 * 1024;
 const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(20);
 const PREFLIGHT_MAX_AGE: Duration = Duration::from_secs(7200);
 
@@ -44,7 +46,7 @@ pub fn apply_middleware(router: Router) -> Router {
 
     router
         .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
-        .layer(map_request(async |request| drain_body_on_drop(request, UPLOAD_TIMEOUT)))
+        .layer(map_request(async |request| drain_body_on_drop(request, LARGE_REQUEST_TIMEOUT)))
         .layer(RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT))
         .layer(from_fn(enforce_timeout))
         .layer(CatchPanicLayer::custom(respond_to_panic))
@@ -63,9 +65,9 @@ pub fn apply_middleware(router: Router) -> Router {
 
 // tower-http's own timeout responds with an empty body rather than the API's error format.
 async fn enforce_timeout(request: Request, next: Next) -> ApiResult<Response> {
-    let content_type = request.headers().get(header::CONTENT_TYPE);
-    let is_upload = content_type.is_some_and(|value| value.as_bytes().starts_with(b"multipart/"));
-    let timeout = if is_upload { UPLOAD_TIMEOUT } else { REQUEST_TIMEOUT };
+    let body_bytes = request.body().size_hint().upper();
+    let is_small = body_bytes.is_some_and(|byte_count| byte_count <= MAX_SMALL_BODY_BYTES);
+    let timeout = if is_small { REQUEST_TIMEOUT } else { LARGE_REQUEST_TIMEOUT };
     tokio::time::timeout(timeout, next.run(request)).await.map_err(|_| ApiError::Timeout)
 }
 

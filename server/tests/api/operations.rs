@@ -54,3 +54,18 @@ async fn timed_out_write_is_rolled_back_and_can_be_retried() {
     assert_eq!(send_request().await.expect_status(201)["name"], "Pads");
     assert_eq!(garage.get_json(&path).await.items().len(), 1);
 }
+
+#[tokio::test]
+async fn large_import_outlasts_the_timeout_of_a_small_request() {
+    let garage = TestGarage::start().await;
+    let rows = vec![json!({ "name": "P".repeat(200) }); 100];
+    let body = json!({ "garageId": garage.id, "onDuplicate": "skip", "rows": rows });
+    let lock = garage.lock_garages().await;
+    let import = tokio::spawn(garage.admin.post("/parts/import", body).into_future());
+    garage.wait_for_blocked_requests(1).await;
+
+    advance_server_clock(Duration::from_secs(31)).await;
+    lock.rollback().await.unwrap();
+
+    assert_eq!(import.await.unwrap().expect_status(200)["createdCount"], 100);
+}
