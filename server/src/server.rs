@@ -12,7 +12,7 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 /// Serves the API until `state.shutdown` is cancelled, then finishes the requests in flight.
 pub async fn serve(listener: TcpListener, state: AppState) -> anyhow::Result<()> {
     let relay = live::Relay::start(&state).await?;
-    let mut scheduler = jobs::start_scheduler(state.clone()).await?;
+    let mut scheduler = jobs::start_scheduler(state.clone(), jobs::HOURLY_SCHEDULE).await?;
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {
             tracing::debug!(%error, "cannot set TCP_NODELAY");

@@ -3,7 +3,7 @@
 mod scheduler;
 
 use chrono::{DateTime, DurationRound, TimeDelta, Utc};
-pub use scheduler::start_scheduler;
+pub use scheduler::{HOURLY_SCHEDULE, start_scheduler};
 use sqlx::PgPool;
 
 use crate::AppState;

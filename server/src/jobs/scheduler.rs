@@ -5,11 +5,12 @@ use super::Job;
 use crate::AppState;
 
 /// Five past every hour, so that instances whose clocks differ slightly agree on the period.
-const SCHEDULE: &str = "0 5 * * * *";
+pub const HOURLY_SCHEDULE: &str = "0 5 * * * *";
 
-pub async fn start_scheduler(state: AppState) -> anyhow::Result<JobScheduler> {
+/// Runs the due jobs on `schedule`, a cron expression whose first field is the second.
+pub async fn start_scheduler(state: AppState, schedule: &str) -> anyhow::Result<JobScheduler> {
     let scheduler = JobScheduler::new().await?;
-    let cron_job = CronJob::new_async(SCHEDULE, move |_id, _scheduler| {
+    let cron_job = CronJob::new_async(schedule, move |_id, _scheduler| {
         Box::pin(state.tasks.track_future(run_due_jobs(state.clone())))
     })?;
     scheduler.add(cron_job).await?;

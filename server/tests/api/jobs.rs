@@ -2,7 +2,7 @@ use std::fs::File;
 use std::time::{Duration, SystemTime};
 
 use chrono::{DateTime, TimeDelta, Utc};
-use pitcart_server::jobs::Job;
+use pitcart_server::jobs::{Job, start_scheduler};
 use serde_json::json;
 
 use crate::support::{JsonExt, TestApp, TestGarage};
@@ -18,6 +18,19 @@ fn backdate_media_files(app: &TestApp, age: Duration) {
     for path in app.list_media_files() {
         File::open(path).unwrap().set_modified(SystemTime::now() - age).unwrap();
     }
+}
+
+#[tokio::test]
+async fn scheduler_runs_every_job_when_its_schedule_fires() {
+    let garage = TestGarage::start().await;
+    garage.send_invite("dana@example.com", "viewer").await;
+    garage.app.backdate_column("invites", "expires_at", "8 days").await;
+
+    let mut scheduler = start_scheduler(garage.app.state.clone(), "* * * * * *").await.unwrap();
+    garage.app.wait_for_rows("job_runs", Job::ALL.len()).await;
+    scheduler.shutdown().await.unwrap();
+
+    assert_eq!(garage.app.count_rows("invites WHERE status = 'expired'").await, 1);
 }
 
 #[tokio::test]

@@ -1,12 +1,9 @@
-use std::time::Duration;
-
 use futures_util::future::join_all;
 use sqlx::PgTransaction;
 
 use super::TestGarage;
 use super::client::TestRequest;
 
-const LOCK_WAIT_TIMEOUT: Duration = Duration::from_secs(20);
 const WAITING_SESSIONS: &str =
     "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
 
@@ -19,11 +16,7 @@ impl TestGarage {
     }
 
     pub async fn wait_for_blocked_requests(&self, request_count: usize) {
-        let wait =
-            async { while self.app.count_rows(WAITING_SESSIONS).await < request_count as i64 {} };
-        tokio::time::timeout(LOCK_WAIT_TIMEOUT, wait)
-            .await
-            .expect("a request did not wait for a lock");
+        self.app.wait_for_rows(WAITING_SESSIONS, request_count).await;
     }
 
     /// Holds the garage's lock until all `requests` wait for it, so that they are certain to

@@ -1,6 +1,10 @@
+use std::time::Duration;
+
 use sqlx::AssertSqlSafe;
 
 use super::TestApp;
+
+const ROW_WAIT_TIMEOUT: Duration = Duration::from_secs(20);
 
 impl TestApp {
     pub async fn execute_sql(&self, statement: &str) {
@@ -19,6 +23,13 @@ impl TestApp {
     pub async fn count_rows(&self, source: &str) -> i64 {
         let statement = AssertSqlSafe(format!("SELECT count(*) FROM {source}"));
         sqlx::query_scalar(statement).fetch_one(&self.state.pool).await.unwrap()
+    }
+
+    pub async fn wait_for_rows(&self, source: &str, row_count: usize) {
+        let wait = async { while self.count_rows(source).await < row_count as i64 {} };
+        tokio::time::timeout(ROW_WAIT_TIMEOUT, wait)
+            .await
+            .unwrap_or_else(|_| panic!("fewer than {row_count} rows in {source}"));
     }
 
     /// Searches every column of every table, ignoring case.
