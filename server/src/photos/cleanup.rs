@@ -1,5 +1,6 @@
 use std::time::{Duration, SystemTime};
 
+use super::MediaStore;
 use crate::AppState;
 
 /// A newer file without a row may belong to an upload that has yet to commit.
@@ -7,7 +8,7 @@ const ORPHAN_MIN_AGE: Duration = Duration::from_hours(24);
 const LOOKUP_BATCH_SIZE: usize = 1000;
 
 /// Removes the files of deleted photos, which a trigger lists in `deleted_media`.
-/// A failure leaves the rest listed for the next call.
+/// A file that cannot be removed stays listed for the next call.
 pub async fn remove_deleted_files(state: AppState) {
     if let Err(error) = drain_deleted_media(&state).await {
         tracing::error!("cannot remove the files of deleted photos: {error:#}");
@@ -27,9 +28,7 @@ pub async fn remove_orphaned_files(state: &AppState) -> anyhow::Result<()> {
         )
         .fetch_all(&state.pool)
         .await?;
-        for storage_key in orphaned_keys {
-            state.media_store.remove_files(&storage_key).await?;
-        }
+        remove_stored_files(&state.media_store, orphaned_keys).await;
     }
     Ok(())
 }
@@ -37,11 +36,21 @@ pub async fn remove_orphaned_files(state: &AppState) -> anyhow::Result<()> {
 async fn drain_deleted_media(state: &AppState) -> anyhow::Result<()> {
     let storage_keys =
         sqlx::query_scalar!("SELECT storage_key FROM deleted_media").fetch_all(&state.pool).await?;
-    for storage_key in &storage_keys {
-        state.media_store.remove_files(storage_key).await?;
-    }
-    sqlx::query!("DELETE FROM deleted_media WHERE storage_key = ANY($1)", &storage_keys)
+    let removed_keys = remove_stored_files(&state.media_store, storage_keys).await;
+    sqlx::query!("DELETE FROM deleted_media WHERE storage_key = ANY($1)", &removed_keys)
         .execute(&state.pool)
         .await?;
     Ok(())
+}
+
+/// Returns the keys whose files are gone. A failure must not keep the other keys' files on disk.
+async fn remove_stored_files(media_store: &MediaStore, storage_keys: Vec<String>) -> Vec<String> {
+    let mut removed_keys = Vec::new();
+    for storage_key in storage_keys {
+        match media_store.remove_files(&storage_key).await {
+            Ok(()) => removed_keys.push(storage_key),
+            Err(error) => tracing::error!(%storage_key, %error, "cannot remove a photo's files"),
+        }
+    }
+    removed_keys
 }

@@ -7,7 +7,7 @@ use tokio_util::io::ReaderStream;
 use uuid::Uuid;
 
 use super::media_store::Variant;
-use super::photo::fetch_photo;
+use super::photo::find_photo;
 use crate::error::{ApiError, ApiResult};
 use crate::garage_access::{GarageRead, ReadRequest, Target};
 use crate::http::Path;
@@ -30,7 +30,7 @@ pub async fn download_thumbnail(request: ReadRequest, Path(id): Path<Uuid>) -> A
 
 async fn stream_file(request: &ReadRequest, id: Uuid, variant: Variant) -> ApiResult<Response> {
     let mut read = GarageRead::begin(request, Target::Photo(id)).await?;
-    let photo = fetch_photo(read.connection(), id).await?;
+    let photo = find_photo(read.connection(), id).await?;
     let file = match request.state.media_store.open_file(&photo.storage_key, variant).await {
         // The photo was deleted after this request's snapshot was taken.
         Err(error) if error.kind() == ErrorKind::NotFound => return Err(ApiError::NotFound),

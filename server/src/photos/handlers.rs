@@ -1,7 +1,7 @@
 use axum::response::{NoContent, Response};
 use uuid::Uuid;
 
-use super::photo::{Photo, PhotoInput, fetch_photo};
+use super::photo::{Photo, PhotoInput, find_photo};
 use super::remove_deleted_files;
 use crate::activity::Action;
 use crate::error::ApiResult;
@@ -35,7 +35,7 @@ pub async fn list_photos(
     responses((status = OK, body = Photo)))]
 pub async fn get_photo(request: ReadRequest, Path(id): Path<Uuid>) -> ApiResult<Json<Photo>> {
     let mut read = GarageRead::begin(&request, Target::Photo(id)).await?;
-    Ok(Json(fetch_photo(read.connection(), id).await?))
+    Ok(Json(find_photo(read.connection(), id).await?))
 }
 
 /// Edit a photo's caption or time (Editor)
@@ -48,8 +48,9 @@ pub async fn update_photo(
     body: JsonResult<PhotoPatch>,
 ) -> ApiResult<Response> {
     let mut write = GarageWrite::begin(&request, Target::Photo(id), Role::Editor).await?;
-    let stored = fetch_photo(write.connection(), id).await?;
-    let (mut write, edit) = write.resolve_patch(&stored, body?.0).await?;
+    let Json(patch) = body?;
+    let stored = find_photo(write.connection(), id).await?;
+    let (mut write, edit) = write.resolve_patch(&stored, patch).await?;
     let photo = sqlx::query_as!(
         Photo,
         "UPDATE photos SET caption = $2, taken_at = $3, edited_at = $4, edited_by = $5

@@ -74,13 +74,9 @@ impl MediaStore {
     }
 
     pub async fn remove_files(&self, storage_key: &str) -> io::Result<()> {
-        for variant in Variant::ALL {
-            match fs::remove_file(self.get_directory(variant).join(storage_key)).await {
-                Err(error) if error.kind() != ErrorKind::NotFound => return Err(error),
-                _ => {}
-            }
-        }
-        Ok(())
+        let file_result = self.remove_file(storage_key, Variant::File).await;
+        let thumbnail_result = self.remove_file(storage_key, Variant::Thumbnail).await;
+        file_result.and(thumbnail_result)
     }
 
     /// Returns the storage key of each file, so most keys appear twice.
@@ -113,6 +109,13 @@ impl MediaStore {
         file.flush().await?;
         file.sync_all().await?;
         File::open(directory).await?.sync_all().await
+    }
+
+    async fn remove_file(&self, storage_key: &str, variant: Variant) -> io::Result<()> {
+        match fs::remove_file(self.get_directory(variant).join(storage_key)).await {
+            Err(error) if error.kind() == ErrorKind::NotFound => Ok(()),
+            result => result,
+        }
     }
 
     fn get_directory(&self, variant: Variant) -> PathBuf {

@@ -61,7 +61,7 @@ impl Editable for Photo {
     }
 }
 
-pub async fn fetch_photo(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<Photo> {
+pub async fn find_photo(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<Photo> {
     sqlx::query_as!(Photo, "SELECT * FROM photos WHERE id = $1", id).fetch_one(connection).await
 }
 

@@ -37,19 +37,23 @@ impl Default for ImageProcessor {
 }
 
 impl ImageProcessor {
-    pub async fn process_upload(&self, upload: File) -> ApiResult<ProcessedImage> {
-        self.0.run_task(|| convert_image(upload)).await?.map_err(|error| {
-            tracing::info!("image rejected: {error:#}");
-            ApiError::InvalidImage
-        })
+    /// A failure to read `upload` is a 500, which clients retry, rather than an invalid image.
+    pub async fn process_upload(&self, mut upload: File) -> ApiResult<ProcessedImage> {
+        let task = move || {
+            let mut bytes = Vec::new();
+            upload.read_to_end(&mut bytes)?;
+            convert_image(&bytes).map_err(|error| {
+                tracing::info!("image rejected: {error:#}");
+                ApiError::InvalidImage
+            })
+        };
+        self.0.run_task(task).await?
     }
 }
 
-fn convert_image(mut upload: File) -> anyhow::Result<ProcessedImage> {
-    let mut bytes = Vec::new();
-    upload.read_to_end(&mut bytes)?;
-    let format = image::guess_format(&bytes)?;
-    let mut decoder = ImageReader::with_format(Cursor::new(&bytes), format).into_decoder()?;
+fn convert_image(bytes: &[u8]) -> anyhow::Result<ProcessedImage> {
+    let format = image::guess_format(bytes)?;
+    let mut decoder = ImageReader::with_format(Cursor::new(bytes), format).into_decoder()?;
 
     // The header is checked before any pixel is allocated: a 400 KB PNG can hold 400 megapixels.
     let (width, height) = decoder.dimensions();
@@ -59,7 +63,7 @@ fn convert_image(mut upload: File) -> anyhow::Result<ProcessedImage> {
         "{width} x {height} pixels exceed the decoding limit"
     );
     if format == ImageFormat::Jpeg {
-        verify_jpeg(&bytes)?;
+        verify_jpeg(bytes)?;
     }
 
     let orientation = decoder.orientation()?;
@@ -108,4 +112,19 @@ fn encode_jpeg(image: &DynamicImage) -> ImageResult<Vec<u8>> {
     let mut bytes = Vec::new();
     image.write_with_encoder(JpegEncoder::new_with_quality(&mut bytes, JPEG_QUALITY))?;
     Ok(bytes)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[tokio::test]
+    async fn read_failure_is_an_internal_error() {
+        let directory = tempfile::tempdir().unwrap();
+        let write_only_file = File::create(directory.path().join("upload")).unwrap();
+
+        let result = ImageProcessor::default().process_upload(write_only_file).await;
+
+        assert!(matches!(result, Err(ApiError::Internal(_))));
+    }
 }

@@ -11,7 +11,6 @@ use crate::activity::Action;
 use crate::error::{ApiError, ApiResult};
 use crate::garage_access::{Editable, GarageWrite, Role, Target, WriteHeaders, WriteRequest};
 use crate::http::{Created, Path};
-use crate::validation::parse_input;
 use crate::values::resolve_id;
 
 const MAX_GALLERY_PHOTOS: i64 = 50;
@@ -32,8 +31,6 @@ pub async fn upload_photo(
     drop(GarageWrite::begin(&request, Target::Vehicle(id), Role::Editor).await?);
 
     let PhotoUpload { file, fields } = read_upload(multipart, &state.media_store).await?;
-    let fields: PhotoUploadFields = parse_input(fields)?;
-    let file = file.ok_or_else(|| ApiError::invalid_field("file", "is required"))?;
     let image = state.image_processor.process_upload(file).await?;
 
     let mut write = GarageWrite::begin(&request, Target::Vehicle(id), Role::Editor).await?;

@@ -12,6 +12,7 @@ use uuid::Uuid;
 
 use super::MediaStore;
 use crate::error::{ApiError, ApiResult};
+use crate::validation::parse_input;
 use crate::values::{OptionalName, Timestamp};
 
 const MAX_FILE_BYTES: usize = 12 * 1024 * 1024;
@@ -36,11 +37,9 @@ pub struct PhotoUploadFields {
 pub struct PhotoUpload {
     /// A JPEG, PNG or WebP image of at most 12 MB and 50 megapixels.
     #[schema(value_type = String, format = Binary)]
-    pub file: Option<std::fs::File>,
-    /// Not yet validated, because the caller is authorized first.
-    #[schema(value_type = PhotoUploadFields)]
+    pub file: std::fs::File,
     #[serde(flatten)]
-    pub fields: Value,
+    pub fields: PhotoUploadFields,
 }
 
 pub async fn read_upload(
@@ -69,7 +68,10 @@ pub async fn read_upload(
             fields.insert(name, (!text.is_empty()).then(|| String::from_utf8_lossy(&text)).into());
         }
     }
-    Ok(PhotoUpload { file, fields: fields.into() })
+    Ok(PhotoUpload {
+        fields: parse_input(Value::Object(fields))?,
+        file: file.ok_or_else(|| ApiError::invalid_field("file", "is required"))?,
+    })
 }
 
 async fn copy_field(

@@ -1,8 +1,7 @@
 use reqwest::multipart::Form;
 use serde_json::{Value, json};
-use uuid::Uuid;
 
-use crate::support::{JsonExt, TestGarage, build_photo_form};
+use crate::support::{JsonExt, TestGarage, build_photo_form, create_id};
 
 fn build_receipt_form(entry: &Value) -> Form {
     build_photo_form().text("serviceEntryId", entry.id().to_owned())
@@ -12,7 +11,7 @@ fn build_receipt_form(entry: &Value) -> Form {
 async fn upload_returns_the_photo_with_its_fields() {
     let garage = TestGarage::start().await;
     let vehicle_id = garage.add_vehicle().await;
-    let id = Uuid::new_v4().to_string();
+    let id = create_id();
     let form = build_photo_form()
         .text("id", id.clone())
         .text("caption", " Turn 5 ")
@@ -33,7 +32,7 @@ async fn upload_returns_the_photo_with_its_fields() {
 async fn repeated_upload_stores_one_photo() {
     let garage = TestGarage::start().await;
     let vehicle_id = garage.add_vehicle().await;
-    let key = Uuid::new_v4().to_string();
+    let key = create_id();
 
     for _ in 0..2 {
         let request = garage.submit_photo(&vehicle_id, build_photo_form());
@@ -153,4 +152,22 @@ async fn storage_failure_is_retryable_and_leaves_nothing() {
 
     assert_eq!(garage.app.count_rows("photos").await, 0);
     assert!(garage.app.list_media_files().is_empty());
+}
+
+#[tokio::test]
+async fn file_that_cannot_be_removed_does_not_block_later_removals() {
+    let garage = TestGarage::start().await;
+    let vehicle_id = garage.add_vehicle().await;
+    let photo = garage.upload_photo(&vehicle_id).await;
+    garage.upload_photo(&vehicle_id).await;
+    // Unlinking a directory fails for every user, root included.
+    let path = garage.app.media_directory.path().join("photos").join(photo.text("storageKey"));
+    std::fs::remove_file(&path).unwrap();
+    std::fs::create_dir(&path).unwrap();
+    garage.delete_record(format!("/photos/{}", photo.id())).await;
+
+    garage.delete_record(garage.path("")).await;
+
+    assert_eq!(garage.app.list_media_files(), [path]);
+    assert_eq!(garage.app.count_rows("deleted_media").await, 1);
 }
