@@ -155,7 +155,7 @@ async fn cursor_ahead_of_the_garage_resets() {
 
     let restore_backup =
         "DELETE FROM vehicles; DELETE FROM tombstones; UPDATE garages SET revision = 1";
-    sqlx::raw_sql(restore_backup).execute(&garage.app.state.pool).await.unwrap();
+    garage.app.execute_sql(restore_backup).await;
 
     let changes = get_changes(&garage, &cursor).await;
     assert_eq!(changes["isReset"], true);

@@ -87,7 +87,7 @@ async fn before_revision_returns_the_next_page() {
 async fn since_leaves_out_events_up_to_that_time() {
     let garage = TestGarage::start().await;
     let backdate_events = "UPDATE activity_events SET at = '2025-09-08T08:00:00Z'";
-    sqlx::raw_sql(backdate_events).execute(&garage.app.state.pool).await.unwrap();
+    garage.app.execute_sql(backdate_events).await;
     garage.add_part("Pads", "1").await;
 
     let events = garage.get_json(garage.path("/feed?since=2025-09-08T08:00:00.000Z")).await;

@@ -1,5 +1,4 @@
 use serde_json::json;
-use sqlx::AssertSqlSafe;
 
 use crate::support::{JsonExt, TestApp, TestGarage, list_garage_tables};
 
@@ -86,10 +85,7 @@ async fn deleting_a_garage_leaves_no_row_in_any_table() {
 
     garage.delete_record(garage.path("")).await;
 
-    let pool = &garage.app.state.pool;
-    for table in list_garage_tables(pool).await {
-        let query = AssertSqlSafe(format!("SELECT count(*) FROM {table}"));
-        let row_count: i64 = sqlx::query_scalar(query).fetch_one(pool).await.unwrap();
-        assert_eq!(row_count, 0, "table {table}");
+    for table in list_garage_tables(&garage.app.state.pool).await {
+        assert_eq!(garage.app.count_rows(&table).await, 0, "table {table}");
     }
 }

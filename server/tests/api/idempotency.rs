@@ -56,9 +56,7 @@ async fn replay_succeeds_after_the_caller_was_demoted() {
         || editor.post(garage.path("/parts"), json!({ "name": "Pads" })).with_idempotency_key(&key);
     send_request().await.expect_status(201);
 
-    garage
-        .update_record(garage.path(&format!("/members/{}", editor.id)), json!({ "role": "viewer" }))
-        .await;
+    garage.update_record(garage.member_path(&editor), json!({ "role": "viewer" })).await;
 
     send_request().await.expect_status(201);
 }

@@ -1,7 +1,6 @@
 use serde_json::json;
-use uuid::Uuid;
 
-use crate::support::{JsonExt, TestGarage};
+use crate::support::{JsonExt, TestGarage, create_id};
 
 const EMAIL: &str = "crew@example.com";
 
@@ -68,7 +67,7 @@ async fn mail_outage_stores_nothing_and_keeps_the_earlier_invite() {
 #[tokio::test]
 async fn repeated_idempotency_key_sends_one_mail() {
     let garage = TestGarage::start().await;
-    let key = Uuid::new_v4().to_string();
+    let key = create_id();
 
     for _ in 0..2 {
         garage.submit_invite(EMAIL, "viewer").with_idempotency_key(&key).await.expect_status(201);

@@ -55,7 +55,7 @@ async fn stream_catches_up_and_continues_after_a_database_outage() {
     let mut stream = EventStream::open(&garage.admin, &garage.id).await;
 
     // No notification announces this revision, as if it had been sent during the outage.
-    sqlx::raw_sql("UPDATE garages SET revision = 7").execute(&garage.app.state.pool).await.unwrap();
+    garage.app.execute_sql("UPDATE garages SET revision = 7").await;
     garage.app.database.refuse_connections().await;
     garage.app.database.accept_connections().await;
 
@@ -74,7 +74,7 @@ async fn removal_ends_that_members_stream_on_any_instance() {
     let mut editor_stream = EventStream::open(&*second_app.log_in(&editor).await, &garage.id).await;
     let mut admin_stream = EventStream::open(&garage.admin, &garage.id).await;
 
-    garage.delete_record(garage.path(&format!("/members/{}", editor.id))).await;
+    garage.delete_record(garage.member_path(&editor)).await;
 
     assert!(editor_stream.read_to_end().await.len() <= 1);
     garage.add_vehicle().await;

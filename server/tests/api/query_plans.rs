@@ -52,7 +52,7 @@ async fn large_insert_is_linear_before_tables_have_statistics() {
 async fn large_insert_is_linear_after_small_tables_were_analyzed() {
     let garage = TestGarage::start().await;
     garage.add_part("Oil filter", "3").await;
-    sqlx::raw_sql("ANALYZE parts, stock_movements").execute(&garage.app.state.pool).await.unwrap();
+    garage.app.execute_sql("ANALYZE parts, stock_movements").await;
 
     let read_count = count_reads_per_part(&garage).await;
 

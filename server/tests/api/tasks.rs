@@ -151,13 +151,8 @@ async fn demoted_and_removed_members_are_unassigned() {
         }
     }
 
-    garage
-        .update_record(
-            garage.path(&format!("/members/{}", demoted_member.id)),
-            json!({ "role": "viewer" }),
-        )
-        .await;
-    garage.delete_record(garage.path(&format!("/members/{}", removed_member.id))).await;
+    garage.update_record(garage.member_path(&demoted_member), json!({ "role": "viewer" })).await;
+    garage.delete_record(garage.member_path(&removed_member)).await;
 
     for path in &paths {
         assert_eq!(garage.get_json(path).await.pluck_field("assigneeId"), json!([null, null]));
