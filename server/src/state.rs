@@ -16,7 +16,7 @@ use crate::rate_limits::RateLimits;
 pub struct AppState {
     pub config: Arc<Config>,
     /// Connects as the owner role, which bypasses row-level security. Garage data is read and
-    /// written through [`crate::garage_access`] instead.
+    /// written through `garage_access` instead.
     pub pool: PgPool,
     pub events: Arc<EventHub>,
     pub access_token_keys: Arc<AccessTokenKeys>,

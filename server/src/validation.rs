@@ -24,9 +24,7 @@ impl<T: DeserializeOwned + Validate<Context = ()>> Input for T {}
 
 /// Reports the first field of the wrong type, or else every field that breaks a rule.
 pub fn parse_input<'de, T: Input>(json: impl Deserializer<'de>) -> Result<T, FieldErrors> {
-    let input = deserialize_input(json)?;
-    let errors = find_rule_violations(&input);
-    if errors.is_empty() { Ok(input) } else { Err(errors) }
+    validate_input(deserialize_input(json)?)
 }
 
 pub fn deserialize_input<'de, T: Input>(json: impl Deserializer<'de>) -> Result<T, FieldErrors> {
@@ -44,11 +42,11 @@ pub fn deserialize_input<'de, T: Input>(json: impl Deserializer<'de>) -> Result<
     })
 }
 
-pub fn find_rule_violations(input: &impl Input) -> FieldErrors {
+pub fn validate_input<T: Input>(input: T) -> Result<T, FieldErrors> {
     let Err(report) = input.validate() else {
-        return FieldErrors::new();
+        return Ok(input);
     };
-    report.iter().map(|(path, error)| (convert_rule_path(path), error.to_string())).collect()
+    Err(report.iter().map(|(path, error)| (convert_rule_path(path), error.to_string())).collect())
 }
 
 /// For `deserialize_with`: a list of at most [`MAX_LIST_LENGTH`] items.

@@ -1,9 +1,9 @@
 use axum::extract::State;
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::profile::lock_user_garages;
+use super::user::lock_user_garages;
 use crate::AppState;
 use crate::activity::insert_event;
 use crate::auth::AuthenticatedUser;
@@ -18,7 +18,7 @@ use crate::team::require_other_admin;
 pub async fn delete_account(
     State(state): State<AppState>,
     AuthenticatedUser { user_id, .. }: AuthenticatedUser,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let mut transaction = state.pool.begin().await?;
     // Redeeming a code locks its challenge before the user, so this keeps the same order.
     sqlx::query!(
@@ -40,7 +40,7 @@ pub async fn delete_account(
     sqlx::query!("DELETE FROM users WHERE id = $1", user_id).execute(&mut *transaction).await?;
 
     commit_and_publish(&state, transaction, revisions, remove_deleted_files(state.clone())).await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 async fn leave_garages(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {

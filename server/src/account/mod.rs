@@ -3,9 +3,10 @@
 mod deletion;
 mod password;
 mod profile;
+mod user;
 mod verification;
 
-pub use profile::{User, fetch_user, get_default_display_name};
+pub use user::{User, find_user, get_default_display_name};
 use utoipa_axum::routes;
 pub use verification::{mark_email_verified, send_verification_code};
 

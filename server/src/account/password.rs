@@ -3,7 +3,7 @@ use garde::Validate;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
-use super::{User, fetch_user};
+use super::{User, find_user};
 use crate::AppState;
 use crate::auth::{AuthenticatedUser, NewPassword, verify_credentials};
 use crate::error::{ApiError, ApiResult};
@@ -49,7 +49,7 @@ pub async fn set_password(
     )
     .execute(&mut *transaction)
     .await?;
-    let user = fetch_user(&mut *transaction, caller.user_id).await?;
+    let user = find_user(&mut *transaction, caller.user_id).await?;
     transaction.commit().await?;
     Ok(Json(user))
 }

@@ -6,7 +6,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{User, fetch_user};
+use super::{User, find_user};
 use crate::AppState;
 use crate::auth::{AuthenticatedUser, ChallengePurpose, consume_code, issue_code};
 use crate::error::ApiResult;
@@ -28,7 +28,7 @@ pub async fn request_verification_code(
     State(state): State<AppState>,
     caller: AuthenticatedUser,
 ) -> ApiResult<StatusCode> {
-    let user = fetch_user(&state.pool, caller.user_id).await?;
+    let user = find_user(&state.pool, caller.user_id).await?;
     if !user.email_verified {
         send_verification_code(&state, &user.email).await?;
     }
@@ -43,7 +43,7 @@ pub async fn confirm_verification_code(
     caller: AuthenticatedUser,
     Json(input): Json<VerificationCodeInput>,
 ) -> ApiResult<Json<User>> {
-    let user = fetch_user(&state.pool, caller.user_id).await?;
+    let user = find_user(&state.pool, caller.user_id).await?;
     // A retry after a lost response succeeds, although its code is used up.
     if !user.email_verified {
         let mut transaction = state.pool.begin().await?;

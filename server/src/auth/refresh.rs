@@ -4,7 +4,7 @@
 //! is presented. Presenting any other token after that means that two parties hold the session.
 
 use axum::extract::State;
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use garde::Validate;
 use serde::Deserialize;
 use sqlx::PgExecutor;
@@ -70,9 +70,9 @@ pub async fn refresh_session(
 pub async fn log_out(
     State(state): State<AppState>,
     Json(input): Json<RefreshTokenInput>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     revoke_session(&state.pool, &hash_token(&input.refresh_token)).await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 async fn revoke_session(executor: impl PgExecutor<'_>, token_hash: &[u8]) -> sqlx::Result<()> {

@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use super::secrets::{generate_token, hash_token};
 use crate::AppState;
-use crate::account::{User, fetch_user};
+use crate::account::{User, find_user};
 use crate::error::ApiResult;
 
 /// A session expires once it has gone this long without a refresh.
@@ -61,6 +61,6 @@ pub async fn build_sign_in(
     Ok(SignIn {
         access_token: state.access_token_keys.issue_token(user_id, session_id)?,
         refresh_token,
-        user: fetch_user(connection, user_id).await?,
+        user: find_user(connection, user_id).await?,
     })
 }

@@ -16,7 +16,7 @@ use uuid::Uuid;
 
 use crate::activity::{Event, FieldChange, Subject};
 use crate::error::{ApiError, ApiResult, FieldErrors};
-use crate::validation::{Input, deserialize_input, find_rule_violations};
+use crate::validation::{Input, deserialize_input, validate_input};
 use crate::values::Timestamp;
 
 type JsonObject = Map<String, Value>;
@@ -101,9 +101,7 @@ impl<T: PatchInput> Patch<T> {
     }
 
     fn parse_values(&self, stored_json: &Value) -> ApiResult<T> {
-        let values = overlay_fields::<T>(stored_json, &self.fields)?;
-        let errors = find_rule_violations(&values);
-        if errors.is_empty() { Ok(values) } else { Err(errors.into()) }
+        Ok(validate_input(overlay_fields::<T>(stored_json, &self.fields)?)?)
     }
 
     /// Pairs the stored and the new value of each sent field that can conflict.

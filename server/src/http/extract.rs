@@ -9,7 +9,7 @@ use serde::de::DeserializeOwned;
 use serde_json::value::RawValue;
 
 use crate::error::{ApiError, ApiResult};
-use crate::validation::{Input, find_rule_violations, parse_input};
+use crate::validation::{Input, parse_input, validate_input};
 
 /// A validated JSON request body, or a 200 response. An empty request body reads as `{}`.
 pub struct Json<T>(pub T);
@@ -64,8 +64,7 @@ impl<S: Send + Sync, T: Input> FromRequestParts<S> for Query<T> {
     async fn from_request_parts(parts: &mut Parts, _state: &S) -> ApiResult<Self> {
         let axum::extract::Query(query) = axum::extract::Query::<T>::try_from_uri(&parts.uri)
             .map_err(|rejection| ApiError::BadRequest(rejection.body_text()))?;
-        let errors = find_rule_violations(&query);
-        if errors.is_empty() { Ok(Self(query)) } else { Err(errors.into()) }
+        Ok(Self(validate_input(query)?))
     }
 }
 

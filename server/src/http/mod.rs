@@ -1,6 +1,7 @@
 //! The router, its middleware, and extractors whose rejections use the API's error format.
 
 mod extract;
+mod health;
 mod middleware;
 mod openapi;
 mod router;

@@ -1,14 +1,10 @@
 use axum::Router;
-use axum::extract::State;
-use serde::Serialize;
-use utoipa::ToSchema;
 use utoipa::openapi::OpenApi;
-use utoipa_axum::routes;
 
 use super::middleware::apply_middleware;
 use super::openapi::complete_document;
-use super::{ApiRouter, Json};
-use crate::error::{ApiError, ApiResult};
+use super::{ApiRouter, health};
+use crate::error::ApiError;
 use crate::{
     AppState, account, activity, auth, changes, checklists, garages, live, mail, parts, photos,
     service_entries, service_parts, shopping, stock, tasks, team, vehicles,
@@ -16,7 +12,7 @@ use crate::{
 
 fn collect_routes() -> ApiRouter {
     ApiRouter::new()
-        .routes(routes!(check_health))
+        .merge(health::routes())
         .merge(auth::routes())
         .merge(account::routes())
         .merge(team::routes())
@@ -46,17 +42,4 @@ pub fn build_router(state: AppState) -> Router {
 
 pub fn build_openapi() -> OpenApi {
     complete_document(collect_routes().into_openapi())
-}
-
-#[derive(Serialize, ToSchema)]
-struct Health {
-    status: &'static str,
-}
-
-/// Check that the server can reach its database
-#[utoipa::path(get, path = "/health", tag = "operations", security(()),
-    responses((status = OK, body = Health)))]
-async fn check_health(State(state): State<AppState>) -> ApiResult<Json<Health>> {
-    sqlx::raw_sql("SELECT 1").execute(&state.pool).await?;
-    Ok(Json(Health { status: "ok" }))
 }

@@ -39,24 +39,24 @@ struct RevisionEvent {
     responses((status = OK, content_type = "text/event-stream", body = RevisionEvent)))]
 async fn stream_revisions(
     State(state): State<AppState>,
-    user: AuthenticatedUser,
+    caller: AuthenticatedUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<impl IntoResponse> {
     // Subscribing before reading the revision leaves no gap in which a write could be missed.
     let subscription = state
         .events
-        .subscribe(id, user.user_id)
+        .subscribe(id, caller.user_id)
         .ok_or(ApiError::RateLimited { retry_after: KEEP_ALIVE_INTERVAL })?;
     let revision =
-        find_visible_revision(&state, id, user.session_id).await?.ok_or(ApiError::NotFound)?;
+        find_visible_revision(&state, id, caller.session_id).await?.ok_or(ApiError::NotFound)?;
 
-    let token_expiry = sleep((user.expires_at - Utc::now()).to_std().unwrap_or_default());
+    let token_expiry = sleep((caller.expires_at - Utc::now()).to_std().unwrap_or_default());
     let shutdown = state.shutdown.clone().cancelled_owned();
     let watcher = RevisionWatcher {
         state,
         subscription,
         garage_id: id,
-        session_id: user.session_id,
+        session_id: caller.session_id,
         sent_revision: revision,
         next_check_at: Instant::now() + ACCESS_CHECK_INTERVAL,
     };

@@ -1,9 +1,10 @@
 //! The shopping list.
 
+mod add_needed;
 mod handlers;
 mod item;
 mod queries;
-mod stock_actions;
+mod restock;
 
 pub use item::{ShoppingItem, ShoppingStatus};
 pub use queries::list_changed_items;
@@ -11,5 +12,5 @@ pub use queries::list_changed_items;
 use crate::http::ApiRouter;
 
 pub fn routes() -> ApiRouter {
-    handlers::routes().merge(stock_actions::routes())
+    handlers::routes().merge(add_needed::routes()).merge(restock::routes())
 }

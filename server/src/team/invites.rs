@@ -1,7 +1,6 @@
 //! Invites as a garage's Admins manage them.
 
-use axum::http::StatusCode;
-use axum::response::Response;
+use axum::response::{NoContent, Response};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -84,12 +83,12 @@ pub async fn list_invites(
 pub async fn create_invite(
     request: WriteRequest,
     Path(id): Path<Uuid>,
-    input: JsonResult<InviteInput>,
+    body: JsonResult<InviteInput>,
 ) -> ApiResult<Response> {
     let mut write = GarageWrite::begin(&request, Target::Garage(id), Role::Admin).await?;
-    let Json(input) = input?;
+    let Json(input) = body?;
     require_non_member(&mut write, &input.email).await?;
-    let details = fetch_invite_details(&mut write, input.role).await?;
+    let details = find_invite_details(&mut write, input.role).await?;
     // A slow mail server must not hold the garage's lock.
     drop(write);
 
@@ -118,7 +117,7 @@ pub async fn revoke_invite(request: WriteRequest, Path(id): Path<Uuid>) -> ApiRe
     )
     .fetch_one(write.connection())
     .await?;
-    write.commit(describe_revocation(id, &email), StatusCode::NO_CONTENT).await
+    write.commit(describe_revocation(id, &email), NoContent).await
 }
 
 async fn store_invite(
@@ -166,7 +165,7 @@ async fn require_non_member(write: &mut GarageWrite, email: &EmailAddress) -> Ap
     if member_id.is_some() { Err(ApiError::AlreadyMember) } else { Ok(()) }
 }
 
-async fn fetch_invite_details(write: &mut GarageWrite, role: Role) -> sqlx::Result<InviteDetails> {
+async fn find_invite_details(write: &mut GarageWrite, role: Role) -> sqlx::Result<InviteDetails> {
     let names = sqlx::query!(
         "SELECT display_name, name FROM users, garages WHERE users.id = $1 AND garages.id = $2",
         write.user_id,

@@ -2,7 +2,7 @@
 //! run as the owner role and are restricted by the recipient's address.
 
 use axum::extract::State;
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, PgTransaction};
@@ -108,14 +108,14 @@ pub async fn decline_invite(
     State(state): State<AppState>,
     AuthenticatedUser { user_id, .. }: AuthenticatedUser,
     Path(id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let mut transaction = state.pool.begin().await?;
     let garage_id = authorize_recipient(&mut transaction, user_id, id).await?;
     let revisions = lock_garages(&mut transaction, &[garage_id]).await?;
     close_invite(&mut transaction, id, InviteStatus::Revoked).await?;
     insert_event(&mut transaction, garage_id, user_id, describe_decline(id)).await?;
     commit_and_publish(&state, transaction, revisions, async {}).await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 async fn join_garage(

@@ -13,12 +13,6 @@ const YEAR_RANGE: RangeInclusive<i32> = 1900..=9999;
 #[sqlx(transparent)]
 pub struct Timestamp(pub DateTime<Utc>);
 
-impl Timestamp {
-    pub fn now() -> Self {
-        Utc::now().into()
-    }
-}
-
 impl From<DateTime<Utc>> for Timestamp {
     fn from(instant: DateTime<Utc>) -> Self {
         Self(instant.trunc_subsecs(3))

@@ -1,5 +1,4 @@
-//! The two actions that connect the shopping list with stock. Repeating either changes nothing,
-//! since two members may both take it offline.
+//! Adds needed parts to the list without duplicates, since two members may both ask offline.
 
 use std::collections::HashMap;
 
@@ -12,16 +11,15 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::ShoppingItem;
-use super::queries::find_item;
 use crate::activity::{Action, Event, format_count};
 use crate::error::ApiResult;
 use crate::garage_access::{Editable, GarageWrite, Role, Target, WriteHeaders, WriteRequest};
 use crate::http::{ApiRouter, Json, JsonResult, Path};
-use crate::stock::{MovementReason, NewMovement, get_shortage, is_part_needed, record_movements};
+use crate::stock::{get_shortage, is_part_needed};
 use crate::values::MAX_DECIMAL;
 
 pub fn routes() -> ApiRouter {
-    ApiRouter::new().routes(routes!(add_needed_items)).routes(routes!(restock_item))
+    ApiRouter::new().routes(routes!(add_needed_items))
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -122,29 +120,4 @@ fn describe_added_items(items: &[ShoppingItem]) -> Option<Event> {
         subject.name = format_count(items.len(), "needed part", "needed parts");
     }
     Some(subject.into_event(Action::Created, "added {} to the shopping list"))
-}
-
-/// Add an item's quantity to its part's stock
-///
-/// Changes nothing for an item that is already restocked or has no part.
-#[utoipa::path(post, path = "/shopping-items/{id}/restock", tag = "shopping", params(WriteHeaders),
-    responses((status = OK, body = ShoppingItem)))]
-async fn restock_item(request: WriteRequest, Path(id): Path<Uuid>) -> ApiResult<Response> {
-    let mut write = GarageWrite::begin(&request, Target::ShoppingItem(id), Role::Editor).await?;
-    let stored = find_item(write.connection(), id).await?;
-    let (Some(part_id), None) = (stored.part_id, stored.restocked_at) else {
-        return write.commit(None, Json(stored)).await;
-    };
-    let item = sqlx::query_as!(
-        ShoppingItem,
-        "UPDATE shopping_items SET restocked_at = $2 WHERE id = $1 RETURNING *",
-        id,
-        write.edited_at,
-    )
-    .fetch_one(write.connection())
-    .await?;
-    let purchase = NewMovement::from_delta(part_id, item.qty);
-    record_movements(&mut write, &[purchase], MovementReason::Purchase, Some(id)).await?;
-    let template = format!("added {} × {{}} to stock", item.qty);
-    write.commit(item.subject().into_event(Action::Updated, &template), Json(item)).await
 }

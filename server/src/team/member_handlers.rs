@@ -1,34 +1,19 @@
-use axum::http::StatusCode;
-use axum::response::Response;
+use axum::response::{NoContent, Response};
 use garde::Validate;
-use serde::{Deserialize, Serialize};
+use serde::Deserialize;
 use serde_json::json;
-use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::events::{describe_removal, describe_role_change};
+use super::member::{Member, find_member, list_changed_members, require_other_admin};
 use crate::activity::FieldChange;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::garage_access::{
-    GarageRead, GarageWrite, ReadRequest, Role, Target, WriteHeaders, WriteRequest,
+    BEFORE_FIRST_REVISION, GarageRead, GarageWrite, ReadRequest, Role, Target, WriteHeaders,
+    WriteRequest,
 };
 use crate::http::{Json, JsonResult, Path};
-use crate::values::Timestamp;
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct Member {
-    /// The same as `userId`.
-    pub id: Uuid,
-    pub user_id: Uuid,
-    pub garage_id: Uuid,
-    pub role: Role,
-    pub joined_at: Timestamp,
-    pub display_name: String,
-    pub email: String,
-    pub revision: i64,
-}
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[garde(allow_unvalidated)]
@@ -44,7 +29,7 @@ pub async fn list_members(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Vec<Member>>> {
     let mut read = GarageRead::begin(&request, Target::Garage(id)).await?;
-    Ok(Json(list_changed_members(read.connection(), id, -1).await?))
+    Ok(Json(list_changed_members(read.connection(), id, BEFORE_FIRST_REVISION).await?))
 }
 
 /// Change a member's role (Admin)
@@ -54,11 +39,11 @@ pub async fn list_members(
 pub async fn update_member(
     request: WriteRequest,
     Path((id, user_id)): Path<(Uuid, Uuid)>,
-    input: JsonResult<MemberInput>,
+    body: JsonResult<MemberInput>,
 ) -> ApiResult<Response> {
     let mut write = GarageWrite::begin(&request, Target::Garage(id), Role::Admin).await?;
-    let Json(MemberInput { role }) = input?;
-    let stored = fetch_member(write.connection(), id, user_id).await?;
+    let Json(MemberInput { role }) = body?;
+    let stored = find_member(write.connection(), id, user_id).await?;
     let Some(change) = FieldChange::between("role", json!(stored.role), json!(role)) else {
         return write.commit(None, Json(stored)).await;
     };
@@ -87,61 +72,11 @@ pub async fn remove_member(
 ) -> ApiResult<Response> {
     let minimum_role = if user_id == request.user_id { Role::Viewer } else { Role::Admin };
     let mut write = GarageWrite::begin(&request, Target::Garage(id), minimum_role).await?;
-    let member = fetch_member(write.connection(), id, user_id).await?;
+    let member = find_member(write.connection(), id, user_id).await?;
     require_other_admin(write.connection(), id, user_id).await?;
 
     sqlx::query!("DELETE FROM memberships WHERE garage_id = $1 AND user_id = $2", id, user_id)
         .execute(write.connection())
         .await?;
-    write.commit(describe_removal(request.user_id, &member), StatusCode::NO_CONTENT).await
-}
-
-/// The last-Admin rule. The caller must hold the garage's lock.
-pub async fn require_other_admin(
-    connection: &mut PgConnection,
-    garage_id: Uuid,
-    user_id: Uuid,
-) -> ApiResult<()> {
-    let has_other_admin = sqlx::query_scalar!(
-        r#"SELECT EXISTS (
-               SELECT FROM memberships WHERE garage_id = $1 AND user_id <> $2 AND role = 'admin'
-           ) AS "exists!""#,
-        garage_id,
-        user_id,
-    )
-    .fetch_one(connection)
-    .await?;
-    if has_other_admin { Ok(()) } else { Err(ApiError::LastAdmin) }
-}
-
-pub async fn list_changed_members(
-    connection: &mut PgConnection,
-    garage_id: Uuid,
-    revision: i64,
-) -> sqlx::Result<Vec<Member>> {
-    sqlx::query_as!(
-        Member,
-        "SELECT memberships.*, id, display_name, email FROM memberships JOIN users ON id = user_id
-         WHERE garage_id = $1 AND revision > $2 ORDER BY joined_at, id",
-        garage_id,
-        revision,
-    )
-    .fetch_all(connection)
-    .await
-}
-
-async fn fetch_member(
-    connection: &mut PgConnection,
-    garage_id: Uuid,
-    user_id: Uuid,
-) -> sqlx::Result<Member> {
-    sqlx::query_as!(
-        Member,
-        "SELECT memberships.*, id, display_name, email FROM memberships JOIN users ON id = user_id
-         WHERE garage_id = $1 AND user_id = $2",
-        garage_id,
-        user_id,
-    )
-    .fetch_one(connection)
-    .await
+    write.commit(describe_removal(request.user_id, &member), NoContent).await
 }
