@@ -21,6 +21,9 @@ const SCREEN_OPTIONS = {
   cardStyle: { flex: 1 },
   // By default, turning the animation off for reduced motion also turns off swipe back.
   gestureEnabled: Platform.OS === 'ios',
+  // A detached screen can get `display: none`, under which FlashList measures each row as 0 high,
+  // renders them all and loses its scroll position.
+  detachPreviousScreen: false,
 };
 
 function useNavigationTheme() {
