@@ -44,11 +44,11 @@ async fn import_parts(request: WriteRequest, Json(input): Json<PartImport>) -> A
 
     let inserted_ids = insert_rows(&mut write, &plan.creations).await?;
     report.retain_inserted_rows(&mut plan.creations, inserted_ids);
-    update_rows(&mut write, &plan.updates).await?;
+    let superseded_count = update_rows(&mut write, &plan.updates).await?;
     report.updated_count = plan.updates.len();
     record_movements(&mut write, &list_counts(&plan), MovementReason::Import, None).await?;
 
-    write.commit(describe_import(&report, input.garage_id), Json(report)).await
+    write.commit(describe_import(&report, superseded_count, input.garage_id), Json(report)).await
 }
 
 async fn list_numbered_parts(write: &mut GarageWrite) -> sqlx::Result<Vec<NumberedPart>> {
@@ -84,28 +84,28 @@ async fn insert_rows(write: &mut GarageWrite, rows: &[Row<PartRow>]) -> sqlx::Re
     .await
 }
 
-async fn update_rows(write: &mut GarageWrite, rows: &[Row<PartRow>]) -> sqlx::Result<()> {
-    sqlx::query!(
+/// Returns how many parts kept their fields because they were edited after the import was made.
+async fn update_rows(write: &mut GarageWrite, rows: &[Row<PartRow>]) -> sqlx::Result<usize> {
+    let result = sqlx::query!(
         r#"UPDATE parts SET
                name = cells.name, part_number = "partNumber",
                brand = coalesce(cells.brand, parts.brand),
                category = coalesce(cells.category, parts.category),
                min_qty = coalesce("minQty", min_qty), unit_cost = coalesce("unitCost", unit_cost),
                location = coalesce(cells.location, parts.location),
-               edited_at = greatest(edited_at, $2),
-               edited_by = CASE WHEN edited_at > $2 THEN edited_by ELSE $3 END
+               edited_at = $2, edited_by = $3
            FROM jsonb_to_recordset($1) AS cells (
                id uuid, name text, "partNumber" text, brand text, category text,
                "minQty" numeric, "unitCost" numeric, location text
            )
-           WHERE parts.id = cells.id"#,
+           WHERE parts.id = cells.id AND edited_at <= $2"#,
         sqlx::types::Json(rows) as _,
         write.edited_at,
         write.user_id,
     )
     .execute(write.connection())
     .await?;
-    Ok(())
+    Ok(rows.len() - result.rows_affected() as usize)
 }
 
 /// A new part always gets a count; an updated one only when its row has a quantity.
@@ -119,9 +119,17 @@ fn list_counts(plan: &PartImportPlan) -> Vec<NewMovement> {
         .collect()
 }
 
-fn describe_import(report: &ImportReport, garage_id: Uuid) -> Option<Event> {
+fn describe_import(
+    report: &ImportReport,
+    superseded_count: usize,
+    garage_id: Uuid,
+) -> Option<Event> {
     let part_count = report.created_count + report.updated_count;
     let name = format_count(part_count, "part", "parts");
     let subject = Subject { entity: Entity::Part, id: garage_id, name, vehicle_id: None };
-    (part_count > 0).then(|| subject.into_event(Action::Created, "imported {}"))
+    let template = match superseded_count {
+        0 => "imported {}".to_owned(),
+        _ => format!("imported {{}}, of which {superseded_count} kept a later edit"),
+    };
+    (part_count > 0).then(|| subject.into_event(Action::Created, &template))
 }

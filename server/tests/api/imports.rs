@@ -71,6 +71,20 @@ async fn update_matches_numbers_in_any_case_and_changes_only_filled_cells() {
 }
 
 #[tokio::test]
+async fn an_import_made_offline_leaves_a_later_edit_and_says_so() {
+    let garage = TestGarage::start().await;
+    let path = add_numbered_part(&garage, &create_id()).await;
+    let rows = json!([{ "name": "Old name", "partNumber": "ÖF-12", "brand": "Old brand" }]);
+
+    let request = import_parts(&garage, "update", rows).with_edit_time("10:00");
+    request.await.expect_status(200);
+
+    garage.get_json(path).await.assert_fields(json!({ "name": "Filter", "brand": "Wix" }));
+    let summary = &garage.get_latest_event().await["summary"];
+    assert_eq!(summary, "imported 1 part, of which 1 kept a later edit");
+}
+
+#[tokio::test]
 async fn update_recounts_the_lowest_id_among_parts_with_one_number() {
     let garage = TestGarage::start().await;
     let higher_path = add_numbered_part(&garage, "ffffffff-0000-4000-8000-000000000000").await;

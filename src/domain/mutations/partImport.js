@@ -36,7 +36,9 @@ export function planPartImport(replica, { onDuplicate, rows }) {
   });
 }
 
+/** A part that was edited after the import was made keeps its fields. */
 function mergeRow(part, row, context) {
+  if (context.editedAt < part.editedAt) return part;
   const { name, partNumber, brand, category, minQty, unitCost, location } = part;
   const storedCells = { name, partNumber, brand, category, minQty, unitCost, location };
   return editRecord(part, fillDefaults(row, storedCells), context);
