@@ -105,10 +105,10 @@ test('an upload shows its progress until the server responds', async ({ page, ph
   await chooseFromLibrary(phone, [createTrackPhotoFile('noon')]);
   await tapButtons(page, 'Save 1 photo');
 
-  await expect(page.getByLabel('Uploading')).toBeVisible();
+  await expect(getButton(page, /^Photo from/).getByLabel('Uploading')).toBeVisible();
   await expect.poll(() => heldRoutes.length).toBe(1);
   await heldRoutes[0].continue();
-  await expect(page.getByLabel('Uploading')).toBeHidden();
+  await expect(getButton(page, /^Photo from/).getByLabel('Uploading')).toBeHidden();
 });
 
 test('a file that is not an image gets a clear message and is not queued', async ({

@@ -3,6 +3,7 @@ import { expect, test } from './support/fixtures.js';
 import { pickDate } from './support/pickDate.js';
 import { createBlueStreak, createRecord, createVehicle, listRecords } from './support/records.js';
 import { openVehicleTab } from './support/vehicleScreens.js';
+import { waitForStableLayout } from './support/waitForStableLayout.js';
 
 /** Creates the Miata and 3 oil filters, and returns API shortcuts for them. */
 async function seedGarage(garage, vehicleValues) {
@@ -272,35 +273,54 @@ test('every service write works offline, survives a restart and syncs without a 
   expect(feed.filter((event) => event.isOverwrite)).toEqual([]);
 });
 
-test('a history of 5,000 entries renders only the rows near the screen, and finds any of them', async ({
-  garage,
-  openPhone,
-}) => {
-  const { entriesPath } = await seedGarage(garage);
-  for (let offset = 0; offset < 5000; offset += 1000) {
-    const rows = Array.from({ length: 1000 }, (_, index) => ({
-      date: '2025-09-08',
-      mileage: offset + index,
-      type: 'other',
-      title: `Job #${offset + index}`,
-    }));
-    await garage.api.post(`${entriesPath}/import`, { rows });
+test.describe('a history of 5,000 entries', () => {
+  async function openScrolledHistory(garage, openPhone) {
+    const { entriesPath } = await seedGarage(garage);
+    for (let offset = 0; offset < 5000; offset += 1000) {
+      const rows = Array.from({ length: 1000 }, (_, index) => ({
+        date: '2025-09-08',
+        mileage: offset + index,
+        type: 'other',
+        title: `Job #${offset + index}`,
+      }));
+      await garage.api.post(`${entriesPath}/import`, { rows });
+    }
+    const { page } = await openPhone({ account: garage.admin, garageId: garage.id });
+    await openVehicleTab(page, 'Service History');
+    await getButton(page, /^Job #4999/).hover();
+    await page.mouse.wheel(0, 100_000);
+    await expect(getButton(page, /^Job #4999/)).toBeHidden();
+    return page;
   }
-  const { page } = await openPhone({ account: garage.admin, garageId: garage.id });
-  const rows = getButton(page, /^Job #/);
 
-  await openVehicleTab(page, 'Service History');
-  await expect(rows.first()).toContainText('Job #4999');
-  expect(await rows.count()).toBeLessThan(40);
+  test('renders few rows and keeps its position while a form covers it', async ({
+    garage,
+    openPhone,
+  }) => {
+    const page = await openScrolledHistory(garage, openPhone);
+    const titles = page.getByText(/^Job #/);
+    await waitForStableLayout(page);
+    const expectedTitles = await titles.allTextContents();
 
-  await rows.first().hover();
-  await page.mouse.wheel(0, 100_000);
-  await expect(getButton(page, /^Job #4999/)).toBeHidden();
-  expect(await rows.count()).toBeLessThan(40);
+    await tapButtons(page, 'Log service');
+    await waitForStableLayout(page);
+    expect(await titles.count()).toBeLessThan(40);
 
-  // The first character scrolls the list back to its top, and the search box must keep the focus.
-  await page.getByRole('searchbox').pressSequentially('#');
-  await expect(getButton(page, /^Job #4999/)).toBeInViewport();
-  await page.keyboard.type('0');
-  await expect(rows).toHaveText([/^Job #0/]);
+    await tapButtons(page, 'Close');
+    await expect(getButton(page, /^Job #/).first()).toBeVisible();
+    await expect(titles).toHaveText(expectedTitles);
+  });
+
+  test('scrolls to the top for a search, and the search box keeps the focus', async ({
+    garage,
+    openPhone,
+  }) => {
+    const page = await openScrolledHistory(garage, openPhone);
+
+    await page.getByRole('searchbox').pressSequentially('#');
+    await expect(getButton(page, /^Job #4999/)).toBeInViewport();
+    await page.keyboard.type('0');
+
+    await expect(getButton(page, /^Job #/)).toHaveText([/^Job #0/]);
+  });
 });
