@@ -10,6 +10,7 @@ import { ShoppingTab } from '../screens/shopping/ShoppingTab.js';
 import { TasksTab } from '../screens/tasks/TasksTab.js';
 import { VehicleListTab } from '../screens/vehicles/VehicleListTab.js';
 import { CreateButton } from './CreateButton.js';
+import { renderScreenLayout } from './renderScreenLayout.js';
 import { TabBar } from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
@@ -19,6 +20,7 @@ export function HomeTabs() {
 
   return (
     <Tabs.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
       tabBar={(tabBarProps) => (
         <TabBar {...tabBarProps} centerButton={canEdit && <CreateButton />} />

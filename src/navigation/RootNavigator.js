@@ -10,6 +10,7 @@ import { useRuntime } from '../hooks/useRuntime.js';
 import { useSession } from '../hooks/useSession.js';
 import { useSheets } from '../hooks/useSheets.js';
 import { useToast } from '../hooks/useToast.js';
+import { renderScreenLayout } from './renderScreenLayout.js';
 import { listRoutes } from './routes.js';
 import { useAppLinks } from './useAppLinks.js';
 import { usePasswordClearedNotice } from './usePasswordClearedNotice.js';
@@ -72,7 +73,7 @@ export function RootNavigator() {
   if (session.status === 'restoring') return null;
   return (
     <NavigationContainer key={scopeKey} theme={navigationTheme} onReady={splash.hide}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
         {listRoutes(session).map((route) => (
           <Stack.Screen
             key={route.name}

@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, prepareAutoBatched } from '@reduxjs/toolkit';
 
 import { applyMutation } from '../domain/mutations/index.js';
 import { applyChanges, createReplica } from '../domain/replica/index.js';
@@ -18,7 +18,8 @@ import { garageRemoved } from './accountSlice.js';
 export const cacheLoaded = createAction('garageData/cacheLoaded');
 export const changesPulled = createAction('garageData/changesPulled');
 export const pullFailed = createAction('garageData/pullFailed');
-export const entriesQueued = createAction('garageData/entriesQueued');
+// Subscribers are notified at the next frame, so a form that closes on save does not render first.
+export const entriesQueued = createAction('garageData/entriesQueued', prepareAutoBatched());
 export const entryResolved = createAction('garageData/entryResolved');
 export const entriesRemoved = createAction('garageData/entriesRemoved');
 

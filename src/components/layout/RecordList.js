@@ -12,6 +12,9 @@ const MIN_BOTTOM_PADDING = 88;
 // FlashList's default keeps the first visible row still, which hides a row added above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+// Points rendered beyond the viewport. Each row there adds to the time of a search keystroke.
+const DRAW_DISTANCE = 200;
+
 /** A virtualized list with the screen's padding and pull-to-refresh. */
 export function RecordList(listProps) {
   const { engine } = useRuntime();
@@ -27,6 +30,7 @@ export function RecordList(listProps) {
   return (
     <FlashList
       contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       // Only a drag closes the keyboard: a list that scrolls itself during a search must not.
