@@ -1,3 +1,5 @@
+use std::cmp::Reverse;
+
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -15,14 +17,16 @@ pub async fn list_vehicle_entries(
     connection: &mut PgConnection,
     vehicle_id: Uuid,
 ) -> sqlx::Result<Vec<ServiceEntry>> {
-    sqlx::query_as!(
+    let mut entries = sqlx::query_as!(
         ServiceEntry,
-        "SELECT * FROM service_entries WHERE vehicle_id = $1
-         ORDER BY date DESC, mileage DESC, created_at DESC",
+        "SELECT * FROM service_entries WHERE vehicle_id = $1",
         vehicle_id,
     )
     .fetch_all(connection)
-    .await
+    .await?;
+    // With ORDER BY, decoding could not start until PostgreSQL had read and sorted every row.
+    entries.sort_by_cached_key(|entry| Reverse((entry.date, entry.mileage, entry.created_at)));
+    Ok(entries)
 }
 
 pub async fn list_changed_entries(

@@ -40,7 +40,9 @@ impl Serialize for Timestamp {
 }
 
 /// A day, `YYYY-MM-DD`, which is the same in every time zone.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, sqlx::Type, ToSchema,
+)]
 #[serde(try_from = "String")]
 #[sqlx(transparent)]
 pub struct CalendarDate(NaiveDate);
