@@ -3,7 +3,7 @@ import { faGears } from '@fortawesome/free-solid-svg-icons/faGears';
 import { faOilCan } from '@fortawesome/free-solid-svg-icons/faOilCan';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { GroupedList } from '../../components/layout/GroupedList.js';
@@ -59,14 +59,10 @@ function useInstalledParts(vehicle) {
   const entries = useRecordsBy('serviceEntries', 'vehicleId', vehicle.id);
   const serviceParts = useRecords('serviceParts');
   const parts = useRecords('parts');
-  // This tab stays mounted behind the service form, whose save must not wait for the list.
-  const records = useDeferredValue(
-    useMemo(
-      () => ({ vehicle, entries, serviceParts, parts }),
-      [vehicle, entries, serviceParts, parts],
-    ),
+  return useMemo(
+    () => listInstalledParts({ vehicle, entries, serviceParts, parts }),
+    [vehicle, entries, serviceParts, parts],
   );
-  return useMemo(() => listInstalledParts(records), [records]);
 }
 
 export function InstalledTab({ vehicle }) {

@@ -1,6 +1,7 @@
 import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { Header } from '../../components/layout/Header.js';
 import { SearchInput } from '../../components/layout/HeaderInput.js';
@@ -35,7 +36,25 @@ function GroupingChip({ groupBy, onChange }) {
   return <Chip label={GROUPING_LABELS[groupBy]} hasMenu onPress={changeGrouping} />;
 }
 
-export function PartsHeader({ filters, neededCount, onChange }) {
+const FilterChips = memo(function FilterChips({ stock, vehicle, groupBy, neededCount, onChange }) {
+  return (
+    <ChipRow>
+      <OptionChips
+        options={listStockOptions(neededCount)}
+        selectedValue={stock}
+        onSelect={(value) => onChange({ stock: value })}
+      />
+      <VehicleFilterChip
+        title="Parts for"
+        vehicle={vehicle}
+        onChange={(vehicleId) => onChange({ vehicleId })}
+      />
+      <GroupingChip groupBy={groupBy} onChange={onChange} />
+    </ChipRow>
+  );
+});
+
+export function PartsHeader({ filters: { query, ...chipFilters }, neededCount, onChange }) {
   const { navigate } = useNavigation();
   const { canEdit } = useGarage();
   const actions = canEdit && (
@@ -53,22 +72,10 @@ export function PartsHeader({ filters, neededCount, onChange }) {
     <Header title="Parts" actions={actions}>
       <SearchInput
         placeholder="Name, part number, location"
-        value={filters.query}
-        onChangeText={(query) => onChange({ query })}
+        value={query}
+        onChangeText={(text) => onChange({ query: text })}
       />
-      <ChipRow>
-        <OptionChips
-          options={listStockOptions(neededCount)}
-          selectedValue={filters.stock}
-          onSelect={(stock) => onChange({ stock })}
-        />
-        <VehicleFilterChip
-          title="Parts for"
-          vehicle={filters.vehicle}
-          onChange={(vehicleId) => onChange({ vehicleId })}
-        />
-        <GroupingChip groupBy={filters.groupBy} onChange={onChange} />
-      </ChipRow>
+      <FilterChips {...chipFilters} neededCount={neededCount} onChange={onChange} />
     </Header>
   );
 }

@@ -2,7 +2,7 @@ import { faBoxOpen } from '@fortawesome/free-solid-svg-icons/faBoxOpen';
 import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 
 import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { GroupedList } from '../../components/layout/GroupedList.js';
@@ -29,10 +29,13 @@ function usePartFilters({ navigation, route }) {
   const [state, setState] = useState({ query: '', vehicleId: null, groupBy: 'category' });
   const vehicle = useActiveVehicle(state.vehicleId);
 
-  function changeFilters({ stock, ...changes }) {
-    if (stock) navigation.setParams({ filter: stock });
-    setState((currentState) => ({ ...currentState, ...changes }));
-  }
+  const changeFilters = useCallback(
+    ({ stock, ...changes }) => {
+      if (stock) navigation.setParams({ filter: stock });
+      setState((currentState) => ({ ...currentState, ...changes }));
+    },
+    [navigation],
+  );
 
   const { query, groupBy } = state;
   return [{ query, groupBy, vehicle, stock: route.params?.filter ?? 'all' }, changeFilters];

@@ -1,4 +1,5 @@
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
+import { memo } from 'react';
 
 import { SearchInput } from '../../components/layout/HeaderInput.js';
 import { Chip, ChipRow, OptionChips } from '../../components/ui/Chip.js';
@@ -8,40 +9,44 @@ import { describeDateRange } from '../../domain/service/dateRanges.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { DateRangeSheet } from './DateRangeSheet.js';
 
-/** The header's search box and chips. Tapping the selected type clears it. */
-export function HistoryFilters({ filter, onChange }) {
+/** Tapping the selected type clears it. */
+const FilterChips = memo(function FilterChips({ type, fromDate, toDate, onChange }) {
   const { openSheet } = useSheets();
-  const { fromDate, toDate } = filter;
+  const range = { fromDate, toDate };
 
   async function chooseDateRange() {
-    const range = await openSheet(DateRangeSheet, {
-      title: 'Date range',
-      range: { fromDate, toDate },
-    });
-    if (range) onChange({ ...filter, ...range });
+    const chosenRange = await openSheet(DateRangeSheet, { title: 'Date range', range });
+    if (chosenRange) onChange(chosenRange);
   }
 
+  return (
+    <ChipRow>
+      <Chip
+        label={describeDateRange(range, getToday())}
+        icon={faCalendar}
+        hasMenu
+        isSelected={Boolean(fromDate || toDate)}
+        onPress={chooseDateRange}
+      />
+      <OptionChips
+        options={listOptions(SERVICE_TYPE_LABELS)}
+        selectedValue={type}
+        onSelect={(chosenType) => onChange({ type: chosenType === type ? null : chosenType })}
+      />
+    </ChipRow>
+  );
+});
+
+/** The header's search box and chips. `onChange` gets the fields of `filter` that changed. */
+export function HistoryFilters({ filter: { query, ...chipFilter }, onChange }) {
   return (
     <>
       <SearchInput
         placeholder="Search titles, notes, parts"
-        value={filter.query}
-        onChangeText={(query) => onChange({ ...filter, query })}
+        value={query}
+        onChangeText={(text) => onChange({ query: text })}
       />
-      <ChipRow>
-        <Chip
-          label={describeDateRange(filter, getToday())}
-          icon={faCalendar}
-          hasMenu
-          isSelected={Boolean(fromDate || toDate)}
-          onPress={chooseDateRange}
-        />
-        <OptionChips
-          options={listOptions(SERVICE_TYPE_LABELS)}
-          selectedValue={filter.type}
-          onSelect={(type) => onChange({ ...filter, type: type === filter.type ? null : type })}
-        />
-      </ChipRow>
+      <FilterChips {...chipFilter} onChange={onChange} />
     </>
   );
 }

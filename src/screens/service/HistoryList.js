@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 
 import { GroupedList } from '../../components/layout/GroupedList.js';
 import { NoMatchState } from '../../components/states/NoMatchState.js';
@@ -10,6 +10,7 @@ import { SERVICE_TYPE_LABELS } from '../../domain/labels.js';
 import { describeDateRange } from '../../domain/service/dateRanges.js';
 import {
   createServiceSearch,
+  EMPTY_SERVICE_FILTER,
   isServiceFilterActive,
 } from '../../domain/service/filterServiceEntries.js';
 import { groupEntriesByMonth } from '../../domain/service/history.js';
@@ -36,7 +37,7 @@ function listFilterLabels(filter) {
 }
 
 /** The vehicle's entries that match `filter`, grouped by month. */
-export function HistoryList({ vehicle, filter, onClearFilter }) {
+export const HistoryList = memo(function HistoryList({ vehicle, filter, onChangeFilter }) {
   const { entries, partsByEntryId } = useServiceRecords(vehicle.id);
   const searchEntries = useMemo(
     () => createServiceSearch(entries, partsByEntryId),
@@ -45,6 +46,7 @@ export function HistoryList({ vehicle, filter, onClearFilter }) {
   const matches = useMemo(() => searchEntries(filter), [searchEntries, filter]);
   const sections = useMemo(() => buildSections(matches), [matches]);
   const listRef = useRef(null);
+  const clearFilter = () => onChangeFilter(EMPTY_SERVICE_FILTER);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -55,7 +57,7 @@ export function HistoryList({ vehicle, filter, onClearFilter }) {
       <NoMatchState
         query={filter.query}
         filterLabels={listFilterLabels(filter)}
-        onClear={onClearFilter}
+        onClear={clearFilter}
       />
     );
   }
@@ -65,7 +67,7 @@ export function HistoryList({ vehicle, filter, onClearFilter }) {
       <Text variant="secondary">
         {formatInteger(matches.length)} of {formatCount(entries.length, 'entry', 'entries')}
       </Text>
-      <TextButton label="Clear filters" onPress={onClearFilter} />
+      <TextButton label="Clear filters" onPress={clearFilter} />
     </Row>
   ) : (
     <SpendingCard vehicleId={vehicle.id} entries={entries} partsByEntryId={partsByEntryId} />
@@ -79,4 +81,4 @@ export function HistoryList({ vehicle, filter, onClearFilter }) {
       renderRow={(entry) => <EntryRow entry={entry} mileageUnit={vehicle.mileageUnit} />}
     />
   );
-}
+});

@@ -3,7 +3,7 @@ import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faWrench } from '@fortawesome/free-solid-svg-icons/faWrench';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useReducer } from 'react';
 
 import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { EmptyState } from '../../components/states/EmptyState.js';
@@ -20,12 +20,14 @@ import { useRecordsBy } from '../../hooks/useRecordsBy.js';
 import { HistoryFilters } from './HistoryFilters.js';
 import { HistoryList } from './HistoryList.js';
 
+const mergeFilter = (filter, changes) => ({ ...filter, ...changes });
+
 export function ServiceTab({ vehicle }) {
   const { navigate } = useNavigation();
   const { canEdit } = useGarage();
   const vehicleId = vehicle.id;
   const hasEntries = useRecordsBy('serviceEntries', 'vehicleId', vehicleId).length > 0;
-  const [filter, setFilter] = useState(EMPTY_SERVICE_FILTER);
+  const [filter, changeFilter] = useReducer(mergeFilter, EMPTY_SERVICE_FILTER);
   const listedFilter = useDeferredValue(filter);
 
   const openForm = () => navigate('ServiceForm', { vehicleId });
@@ -46,7 +48,7 @@ export function ServiceTab({ vehicle }) {
   );
   const header = (
     <VehicleHeader vehicle={vehicle} actions={actions}>
-      {hasEntries && <HistoryFilters filter={filter} onChange={setFilter} />}
+      {hasEntries && <HistoryFilters filter={filter} onChange={changeFilter} />}
     </VehicleHeader>
   );
 
@@ -74,11 +76,7 @@ export function ServiceTab({ vehicle }) {
 
   return (
     <GarageScreen header={header}>
-      <HistoryList
-        vehicle={vehicle}
-        filter={listedFilter}
-        onClearFilter={() => setFilter(EMPTY_SERVICE_FILTER)}
-      />
+      <HistoryList vehicle={vehicle} filter={listedFilter} onChangeFilter={changeFilter} />
       {canEdit && <FloatingButton label="Log service" icon={faPlus} onPress={openForm} />}
     </GarageScreen>
   );
