@@ -12,7 +12,9 @@ import { listenOnLoopback } from '../../tests/support/listenOnLoopback.js';
 export default async function startPreview() {
   if (process.env.PREVIEW_URL) return () => {};
 
-  execSync('npx expo export --platform web dev', { env: settings, stdio: 'inherit' });
+  // The export logs to stderr, which leaves stdout to the caller's own output.
+  const stdio = ['ignore', process.stderr, process.stderr];
+  execSync('npx expo export --platform web dev', { env: settings, stdio });
   const server = createServer(sirv('dev/dist', { single: true, etag: true }));
   process.env.PREVIEW_URL = `http://127.0.0.1:${await listenOnLoopback(server)}`;
   return () => void server.close();

@@ -51,9 +51,9 @@ export function buildScope(collections, options) {
 }
 
 /** Exports every section with costs and notes, unless `options` say otherwise. */
-export function exportRecords(collections, options, environment) {
+export function exportScope(scope, options, environment) {
   return exportReport(
-    buildScope(collections, options),
+    scope,
     { sections: ALL_SECTIONS, hasCosts: true, hasNotes: true, date: '2026-03-06', ...options },
     {
       loadFonts,
@@ -63,4 +63,8 @@ export function exportRecords(collections, options, environment) {
       ...environment,
     },
   );
+}
+
+export function exportRecords(collections, options, environment) {
+  return exportScope(buildScope(collections, options), options, environment);
 }

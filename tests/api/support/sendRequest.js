@@ -19,7 +19,7 @@ function encodeJson(value) {
   return `{${entries.map(([name, item]) => `${JSON.stringify(name)}:${encodeJson(item)}`)}}`;
 }
 
-function encodeForm(fields) {
+export function encodeForm(fields) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     if (value !== undefined) form.append(name, value ?? '');
