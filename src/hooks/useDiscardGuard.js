@@ -3,22 +3,37 @@ import { useFormState } from 'react-hook-form';
 
 import { useSheets } from './useSheets.js';
 
-/** Asks before a changed form is left by the close button, a swipe or Android's back button. */
-export function useDiscardGuard(form) {
+/**
+ * While `isDirty`, asks before the screen is left by the close button, a swipe or Android's back
+ * button. Returns `confirmDiscard`, which asks the same for an action that stays on the screen.
+ */
+export function useDiscardGuard({ isDirty, message, canLeaveWithoutAsking }) {
   const navigation = useNavigation();
   const { confirmAction } = useSheets();
-  const { isDirty } = useFormState({ control: form.control });
+
+  async function confirmDiscard() {
+    if (!isDirty || canLeaveWithoutAsking?.()) return true;
+    return confirmAction({
+      title: 'Discard changes?',
+      message,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+  }
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const canLeave =
-      form.canLeaveWithoutAsking() ||
-      (await confirmAction({
-        title: 'Discard changes?',
-        message: 'What you typed here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  return confirmDiscard;
+}
+
+export function useFormDiscardGuard(form) {
+  const { isDirty } = useFormState({ control: form.control });
+  useDiscardGuard({
+    isDirty,
+    message: 'What you typed here has not been saved.',
+    canLeaveWithoutAsking: form.canLeaveWithoutAsking,
   });
 }

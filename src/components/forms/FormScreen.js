@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useFormDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { SCREEN_PADDING } from '../../theme/tokens.js';
 import { Footer } from '../layout/Footer.js';
 import { Header } from '../layout/Header.js';
@@ -28,7 +28,7 @@ export function FormScreen({
 }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  useDiscardGuard(form);
+  useFormDiscardGuard(form);
 
   const footer = (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>

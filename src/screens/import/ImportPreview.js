@@ -7,6 +7,7 @@ import { IconButton } from '../../components/ui/IconButton.js';
 import { Text } from '../../components/ui/Text.js';
 import { formatCount, joinDetails } from '../../domain/format.js';
 import { countRows } from '../../domain/import/importPlan.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { ColumnMapping } from './ColumnMapping.js';
 import { ImportFooter } from './ImportFooter.js';
 import { ImportQuestions } from './ImportQuestions.js';
@@ -37,13 +38,20 @@ function RowCounts({ rows }) {
 export function ImportPreview({ kind, target, file, onChangeFile, onImported }) {
   const draft = useImportDraft(kind, target, file.table);
   const isMapped = draft.missingFields.length === 0;
+  const confirmDiscard = useDiscardGuard({
+    isDirty: draft.isDirty,
+    message: 'Nothing has been imported, and your choices for this file will be lost.',
+  });
+
+  async function changeFile() {
+    if (await confirmDiscard()) onChangeFile();
+  }
+
   const header = (
     <Header
       leading="close"
       title={kind.title}
-      actions={
-        <IconButton icon={faFolderOpen} label="Choose another file" onPress={onChangeFile} />
-      }
+      actions={<IconButton icon={faFolderOpen} label="Choose another file" onPress={changeFile} />}
     >
       <Text variant="secondary" color="onHeaderMuted" numberOfLines={2}>
         {joinDetails(file.name, formatCount(draft.rows.length, 'row'))}

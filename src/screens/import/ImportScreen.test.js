@@ -58,6 +58,41 @@ test('asks for a name column that it does not recognize', async () => {
   await expectServerRecords('parts', [{ name: 'Ölfilter', qtyOnHand: '2' }]);
 });
 
+describe.each(['Close', 'Choose another file'])('leaving the preview by %s', (buttonName) => {
+  async function changeMapping() {
+    const { chooseFile } = await openImport();
+    await chooseFile('Bezeichnung;Qty\nÖlfilter;2');
+    await pressButtons('Name: Choose a column', 'Bezeichnung');
+    await screen.findByText('Row 2 · Ölfilter');
+  }
+
+  test('keeps a changed mapping after Keep editing', async () => {
+    await changeMapping();
+
+    await pressButtons(buttonName, 'Keep editing');
+
+    expect(await screen.findByRole('button', { name: 'Name: Bezeichnung' })).toBeOnTheScreen();
+  });
+
+  test('drops a changed mapping after Discard', async () => {
+    await changeMapping();
+
+    await pressButtons(buttonName, 'Discard');
+
+    await waitFor(() => expect(screen.queryByText('Row 2 · Ölfilter')).toBeNull());
+  });
+
+  test('needs no confirmation when nothing was changed', async () => {
+    const { chooseFile } = await openImport();
+    await chooseFile('name\nRotor');
+    await screen.findByText('Row 2 · Rotor');
+
+    await pressButtons(buttonName);
+
+    await waitFor(() => expect(screen.queryByText('Row 2 · Rotor')).toBeNull());
+  });
+});
+
 test('keeps the first row of a file without column names', async () => {
   const { chooseFile } = await openImport();
   await chooseFile('Rotor,2\nHub,1');

@@ -7,12 +7,13 @@ import { treatHeaderAsRow } from '../../domain/import/readTable.js';
 /** The user's `choices` for a file, and the preview and plan that follow from them. */
 export function useImportDraft(kind, target, fileTable) {
   const [proposedMapping] = useState(() => proposeMapping(fileTable.header.cells, kind.fields));
-  const [choices, setChoices] = useState({
+  const [initialChoices] = useState({
     mapping: proposedMapping,
     answers: {},
     hasHeader: true,
     onDuplicate: kind.canUpdate ? 'update' : 'skip',
   });
+  const [choices, setChoices] = useState(initialChoices);
   const { mapping, answers, hasHeader, onDuplicate } = choices;
 
   const table = useMemo(
@@ -32,6 +33,7 @@ export function useImportDraft(kind, target, fileTable) {
     proposedMapping,
     missingFields: listMissingFields(kind.fields, mapping),
     choices,
+    isDirty: choices !== initialChoices,
     changeChoices: (changes) => setChoices((currentChoices) => ({ ...currentChoices, ...changes })),
   };
 }
