@@ -61,7 +61,7 @@ export function setMemberRole(garage, user, memberId, role) {
     entity: 'member',
     entityId: memberId,
     action: role ? 'updated' : 'deleted',
-    summary: role ? 'changed a member’s role' : 'removed a member',
+    summary: role ? "changed a member's role" : 'removed a member',
   });
 }
 

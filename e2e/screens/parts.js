@@ -95,7 +95,7 @@ export const screens = [
     name: 'Part form',
     state: 'invalid',
     roles: ['admin'],
-    open: createPartsOpener(['Add part', 'Save'], 'Enter the part’s name.'),
+    open: createPartsOpener(['Add part', 'Save'], "Enter the part's name."),
   },
   {
     name: 'Part form',

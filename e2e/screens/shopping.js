@@ -24,7 +24,7 @@ async function openItemForm(page) {
 
 async function createPickedUpItem({ garage }) {
   const part = await createRecord(garage, 'parts', { name: 'Oil filter', qtyOnHand: 3 });
-  await createRecord(garage, 'shopping-items', { name: 'Racer’s tape', qty: 2, notes: 'Blue' });
+  await createRecord(garage, 'shopping-items', { name: "Racer's tape", qty: 2, notes: 'Blue' });
   await createRecord(garage, 'shopping-items', {
     name: part.name,
     partId: part.id,

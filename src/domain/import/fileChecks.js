@@ -35,7 +35,7 @@ export function checkIsText(text) {
   if (controlCharacters.length > MAX_SAMPLE_CONTROL_CHARACTERS) {
     throw new ImportFileError(
       'not_text',
-      'This isn’t a CSV file. It may be an Excel workbook or a picture under another name. Save your sheet as CSV and choose that file.',
+      "This isn't a CSV file. It may be an Excel workbook or a picture under another name. Save your sheet as CSV and choose that file.",
     );
   }
 }

@@ -63,7 +63,7 @@ export function readDecimalCell(text, { decimalSeparator, sign }) {
   const { value, error } = parseNumberText(numberText, decimalSeparator);
   if (error) return { error: `${quoteCell(text)} is not a number` };
   const rangeMessage = findDecimalMessage(value, sign);
-  return rangeMessage ? { error: `${quoteCell(text)} can’t be used. ${rangeMessage}` } : { value };
+  return rangeMessage ? { error: `${quoteCell(text)} can't be used. ${rangeMessage}` } : { value };
 }
 
 /** Service can take stock below zero, and an exported inventory must import again. */

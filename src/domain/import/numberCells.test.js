@@ -23,9 +23,9 @@ test.each([
   ['#REF!', '“#REF!” is not a number'],
   ['1,500', '“1,500” could mean 1500 or 1.5'],
   ['$1.250', '“$1.250” could mean 1.25 or 1250'],
-  ['-$2', '“-$2” can’t be used. Enter 0 or more.'],
-  ['10000000', '“10000000” can’t be used. Enter less than 10,000,000.'],
-  ['0.00001', '“0.00001” can’t be used. Use at most 4 decimal places.'],
+  ['-$2', "“-$2” can't be used. Enter 0 or more."],
+  ['10000000', "“10000000” can't be used. Enter less than 10,000,000."],
+  ['0.00001', "“0.00001” can't be used. Use at most 4 decimal places."],
 ])('refuses %s', (text, expectedError) => {
   expect(readDecimalCell(text, {})).toEqual({ error: expectedError });
 });

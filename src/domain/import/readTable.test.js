@@ -83,7 +83,7 @@ describe('a file that cannot be imported', () => {
   test.each([
     ['a workbook', 'PK', 'parts.XLSX', 'spreadsheet workbook'],
     ['a picture', pngBytes, 'shelf.png', 'This is a picture'],
-    ['a renamed picture', pngBytes, 'parts.csv', 'isn’t a CSV file'],
+    ['a renamed picture', pngBytes, 'parts.csv', "isn't a CSV file"],
     ['an empty file', '', 'parts.csv', 'This file is empty'],
     ['only blank lines', '\uFEFF \r\n\r\n', 'parts.csv', 'This file is empty'],
     ['only a header', 'name,qty\n,\n', 'parts.csv', 'no rows'],

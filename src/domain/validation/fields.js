@@ -22,7 +22,7 @@ function defineText(maxLength) {
       (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
       `Use at most ${maxLength.toLocaleString('en-US')} characters.`,
     ),
-    v.excludes('\0', 'This text has a hidden character that can’t be saved. Type it again.'),
+    v.excludes('\0', "This text has a hidden character that can't be saved. Type it again."),
   );
 }
 

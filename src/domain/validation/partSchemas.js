@@ -15,7 +15,7 @@ import { MILEAGE_UNITS } from './vehicleSchemas.js';
 export const SHOPPING_STATUSES = Object.keys(SHOPPING_STATUS_LABELS);
 
 export const partSchema = v.object({
-  name: defineRequiredText('Enter the part’s name.'),
+  name: defineRequiredText("Enter the part's name."),
   partNumber: defineOptionalText(),
   brand: defineOptionalText(),
   category: defineOptionalText(),

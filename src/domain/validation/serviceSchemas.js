@@ -18,7 +18,7 @@ export const SERVICE_TYPES = Object.keys(SERVICE_TYPE_LABELS);
 export const servicePartSchema = v.object({
   id: optionalIdField,
   partId: optionalIdField,
-  name: defineRequiredText('Enter the part’s name.'),
+  name: defineRequiredText("Enter the part's name."),
   quantity: quantityField,
   cost: costField,
   position: defineOptionalText(),

@@ -24,7 +24,7 @@ import { MAX_IMPORT_ROWS } from '../../domain/limits.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 
-const READ_FAILURE = 'That file couldn’t be opened. If it is in a cloud drive, download it first.';
+const READ_FAILURE = "That file couldn't be opened. If it is in a cloud drive, download it first.";
 
 function ColumnGuide({ fields }) {
   return (
@@ -77,7 +77,7 @@ export function ImportStart({ kind, target, onRead }) {
       const uri = await files.writeCacheFile(kind.templateName, buildTemplateBytes(kind.fields));
       await sharing.shareFile(uri, { mimeType: 'text/csv', title: kind.templateName });
     } catch {
-      setErrorMessage('The template couldn’t be shared. Try again.');
+      setErrorMessage("The template couldn't be shared. Try again.");
     }
   }
 

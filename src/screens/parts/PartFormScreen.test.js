@@ -41,11 +41,11 @@ test('shows each validation error under its field', async () => {
   await fillFields({ Minimum: 'two' });
   await pressButtons('Save');
 
-  expect(await screen.findByText('Enter the part’s name.')).toBeOnTheScreen();
+  expect(await screen.findByText("Enter the part's name.")).toBeOnTheScreen();
   expect(screen.getByText('Enter a number.')).toBeOnTheScreen();
 });
 
-test('warns about another part’s number', async () => {
+test("warns about another part's number", async () => {
   await openForm('Add part');
 
   await fillFields({ 'Part number': 'b6y1 ' });
