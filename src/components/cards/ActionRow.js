@@ -1,10 +1,10 @@
 import { IconTile } from '../ui/IconTile.js';
-import { ListRow } from './ListRow.js';
+import { StatusRow } from './StatusRow.js';
 
-/** A ListRow that names an action. Without an `icon` it takes ListRow's `leading`. */
+/** A StatusRow that names an action. Without an `icon` it takes ListRow's `leading`. */
 export function ActionRow({ label, description, icon, tone, leading, isDestructive, ...rowProps }) {
   return (
-    <ListRow
+    <StatusRow
       label={label}
       accessibilityHint={description}
       title={label}

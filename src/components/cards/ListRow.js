@@ -17,12 +17,14 @@ const LAYOUT = {
 
 /**
  * `leading` and `trailing` are decoration, and `children` go under the subtitle. With `onPress` the
- * row is one control, named by its text unless it has a `label`.
+ * row is one control, named by its text unless it has a `label`. `maxLines` limits the title and the
+ * subtitle each.
  */
 export function ListRow({
   title,
   titleColor,
   subtitle,
+  maxLines,
   leading,
   trailing,
   children,
@@ -32,10 +34,14 @@ export function ListRow({
     <>
       {leading}
       <View style={{ flex: 1 }}>
-        <Text variant="bodyStrong" color={titleColor}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLines}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={maxLines}>
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
       </View>
       {trailing}

@@ -13,7 +13,7 @@ const LAYOUT = {
 export function SectionHeader({ title, trailing }) {
   return (
     <Row justify="space-between" shouldWrap style={LAYOUT}>
-      <Text variant="label" role="heading">
+      <Text variant="label" role="heading" style={{ paddingVertical: 8 }}>
         {title}
       </Text>
       {trailing}

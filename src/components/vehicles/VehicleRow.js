@@ -12,6 +12,7 @@ export function VehicleRow({ vehicle }) {
     <ListRow
       title={getVehicleName(vehicle)}
       subtitle={getVehicleDescription(vehicle)}
+      maxLines={2}
       leading={<VehicleThumbnail vehicle={vehicle} />}
       trailing={<Chevron />}
       onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}

@@ -24,7 +24,7 @@ function BrandHero() {
     <Column>
       <Column style={{ paddingTop, paddingHorizontal: 24, paddingBottom: 12 }}>
         <Wordmark />
-        <Text color="onHeaderMuted">Every car, part and job. The whole crew.</Text>
+        <Text color="onHeaderMuted">Every car, part and job. The&nbsp;whole&nbsp;crew.</Text>
       </Column>
       <HeroVehicle bodyStyle="coupe" paintColor="#FFB81F" raceNumber="7" />
     </Column>

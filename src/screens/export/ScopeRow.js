@@ -51,6 +51,7 @@ export function ScopeRow({ vehicleId, onChange }) {
       label={`What to export: ${label}`}
       title={label}
       subtitle={description}
+      maxLines={2}
       leading={leading}
       trailing={<Icon icon={faChevronDown} size={14} color="textMuted" />}
       onPress={chooseScope}

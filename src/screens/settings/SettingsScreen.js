@@ -49,7 +49,8 @@ function AccountSettings({ isDisabled }) {
           description={email}
           icon={faEnvelope}
           tone={emailVerified ? 'neutral' : 'warning'}
-          trailing={emailVerified ? <Badge label="Confirmed" tone="success" /> : <Chevron />}
+          status={emailVerified && <Badge label="Confirmed" tone="success" />}
+          trailing={!emailVerified && <Chevron />}
           isDisabled={isDisabled}
           onPress={emailVerified ? undefined : () => openSheet(ConfirmEmailSheet, { email })}
         />

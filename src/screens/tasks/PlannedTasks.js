@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { RowGroup } from '../../components/cards/Card.js';
-import { ListRow } from '../../components/cards/ListRow.js';
+import { StatusRow } from '../../components/cards/StatusRow.js';
 import { Section } from '../../components/ui/Section.js';
 import { formatQuantity, getVehicleName, joinDetails } from '../../domain/format.js';
 import { useTaskPlan } from '../../hooks/useTaskPlan.js';
@@ -20,14 +20,14 @@ export function PlannedTasks({ part }) {
     <Section title="Planned">
       <RowGroup>
         {uses.map(({ task, vehicle, allocation }) => (
-          <ListRow
+          <StatusRow
             key={task.id}
             title={task.title}
             subtitle={joinDetails(
               vehicle && getVehicleName(vehicle),
               `Needs ${formatQuantity(allocation.quantity)}`,
             )}
-            trailing={<ShortageBadge shortage={allocation.shortage} />}
+            status={<ShortageBadge shortage={allocation.shortage} />}
             onPress={() => navigation.navigate('Task', { taskId: task.id })}
           />
         ))}

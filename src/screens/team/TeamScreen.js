@@ -2,7 +2,8 @@ import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 
 import { ActionRow } from '../../components/cards/ActionRow.js';
 import { RowGroup } from '../../components/cards/Card.js';
-import { Chevron, ListRow } from '../../components/cards/ListRow.js';
+import { Chevron } from '../../components/cards/ListRow.js';
+import { StatusRow } from '../../components/cards/StatusRow.js';
 import { Footer } from '../../components/layout/Footer.js';
 import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { Header } from '../../components/layout/Header.js';
@@ -26,16 +27,16 @@ function MemberRow({ member, canManage }) {
   const { openMenu, isBusy } = useMemberMenu(member, isSelf);
 
   return (
-    <ListRow
+    <StatusRow
       title={isSelf ? `${member.displayName} (you)` : member.displayName}
       subtitle={member.email}
       leading={<Avatar name={member.displayName} size={40} />}
-      trailing={
+      status={
         <DelayedSpinner isBusy={isBusy}>
           <RoleBadge memberRole={member.role} />
-          {canManage && <Chevron />}
         </DelayedSpinner>
       }
+      trailing={canManage && <Chevron />}
       onPress={canManage ? openMenu : undefined}
     />
   );

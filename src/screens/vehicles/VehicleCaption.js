@@ -10,6 +10,13 @@ import { useIsCompact } from '../../hooks/useIsCompact.js';
 
 const MAX_SHORT_NAME_LENGTH = 22;
 
+const hasLongName = (vehicle) => getVehicleName(vehicle).length > MAX_SHORT_NAME_LENGTH;
+
+/** True when VehicleCaption puts its `children` under the name instead of beside it. */
+export function useIsCaptionStacked(vehicle) {
+  return useIsCompact() || hasLongName(vehicle);
+}
+
 export function MileageFigure({ vehicle }) {
   return (
     <Text variant="figure" color="onHeader" style={{ flexShrink: 0 }}>
@@ -24,8 +31,8 @@ export function MileageFigure({ vehicle }) {
 /** The name and description under a vehicle's image. `children` sit beside them where they fit. */
 export function VehicleCaption({ vehicle, nameVariant = 'title', children }) {
   const name = getVehicleName(vehicle);
-  const isNameLong = name.length > MAX_SHORT_NAME_LENGTH;
-  const isStacked = useIsCompact() || isNameLong;
+  const isNameLong = hasLongName(vehicle);
+  const isStacked = useIsCaptionStacked(vehicle);
 
   return (
     <Row

@@ -8,7 +8,7 @@ import { useGarage } from '../../hooks/useGarage.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { SCREEN_PADDING } from '../../theme/tokens.js';
 import { MileageSheet } from './MileageSheet.js';
-import { MileageFigure, VehicleCaption } from './VehicleCaption.js';
+import { MileageFigure, useIsCaptionStacked, VehicleCaption } from './VehicleCaption.js';
 
 // Cancels the ScrollBody's padding, so that the hero continues the header.
 const Band = styled.View`
@@ -16,13 +16,24 @@ const Band = styled.View`
   background-color: ${({ theme }) => theme.colors.header};
 `;
 
+const COLUMN_LAYOUT = { alignItems: 'flex-end' };
+const ROW_LAYOUT = {
+  flex: 1,
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignContent: 'center',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+};
+
 function UpdateMileageButton({ vehicle }) {
   const { openSheet } = useSheets();
+  const isStacked = useIsCaptionStacked(vehicle);
   return (
     <Touchable
       label={`Update mileage: ${formatMileage(vehicle.mileage, vehicle.mileageUnit)}`}
       onPress={() => openSheet(MileageSheet, { vehicle })}
-      style={{ alignItems: 'flex-end' }}
+      style={isStacked ? ROW_LAYOUT : COLUMN_LAYOUT}
     >
       <MileageFigure vehicle={vehicle} />
       <Text variant="secondaryStrong" color="accent">

@@ -55,7 +55,9 @@ function TotalCost() {
       style={{ flexShrink: 1, minWidth: 84 }}
     >
       <Text variant="label">Total</Text>
-      <Text variant="figure">{total}</Text>
+      <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+        {total}
+      </Text>
     </Column>
   );
 }

@@ -43,6 +43,7 @@ export function ServiceVehicleField({ vehicle, isLocked, shouldAsk }) {
         label={`Vehicle: ${getVehicleName(vehicle)}`}
         title={getVehicleName(vehicle)}
         subtitle={getVehicleDescription(vehicle)}
+        maxLines={2}
         leading={<VehicleThumbnail vehicle={vehicle} />}
         trailing={canChange && <Icon icon={faChevronDown} size={14} color="textMuted" />}
         onPress={canChange ? changeVehicle : undefined}
