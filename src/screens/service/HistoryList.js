@@ -1,8 +1,10 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { memo, useEffect, useMemo, useRef } from 'react';
 
 import { GroupedList } from '../../components/layout/GroupedList.js';
 import { NoMatchState } from '../../components/states/NoMatchState.js';
 import { Row } from '../../components/ui/Flex.js';
+import { FloatingButton } from '../../components/ui/FloatingButton.js';
 import { Text } from '../../components/ui/Text.js';
 import { TextButton } from '../../components/ui/TextButton.js';
 import { formatCount, formatInteger, formatMonth, getToday } from '../../domain/format.js';
@@ -37,7 +39,12 @@ function listFilterLabels(filter) {
 }
 
 /** The vehicle's entries that match `filter`, grouped by month. */
-export const HistoryList = memo(function HistoryList({ vehicle, filter, onChangeFilter }) {
+export const HistoryList = memo(function HistoryList({
+  vehicle,
+  filter,
+  onChangeFilter,
+  onLogService,
+}) {
   const { entries, partsByEntryId } = useServiceRecords(vehicle.id);
   const searchEntries = useMemo(
     () => createServiceSearch(entries, partsByEntryId),
@@ -74,11 +81,14 @@ export const HistoryList = memo(function HistoryList({ vehicle, filter, onChange
   );
 
   return (
-    <GroupedList
-      ref={listRef}
-      sections={sections}
-      header={header}
-      renderRow={(entry) => <EntryRow entry={entry} mileageUnit={vehicle.mileageUnit} />}
-    />
+    <>
+      <GroupedList
+        ref={listRef}
+        sections={sections}
+        header={header}
+        renderRow={(entry) => <EntryRow entry={entry} mileageUnit={vehicle.mileageUnit} />}
+      />
+      {onLogService && <FloatingButton label="Log service" icon={faPlus} onPress={onLogService} />}
+    </>
   );
 });

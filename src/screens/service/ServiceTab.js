@@ -3,12 +3,11 @@ import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faWrench } from '@fortawesome/free-solid-svg-icons/faWrench';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useReducer } from 'react';
+import { useCallback, useDeferredValue, useReducer } from 'react';
 
 import { GarageScreen } from '../../components/layout/GarageScreen.js';
 import { EmptyState } from '../../components/states/EmptyState.js';
 import { Button } from '../../components/ui/Button.js';
-import { FloatingButton } from '../../components/ui/FloatingButton.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { VehicleHeader } from '../../components/vehicles/VehicleHeader.js';
 import {
@@ -30,7 +29,7 @@ export function ServiceTab({ vehicle }) {
   const [filter, changeFilter] = useReducer(mergeFilter, EMPTY_SERVICE_FILTER);
   const listedFilter = useDeferredValue(filter);
 
-  const openForm = () => navigate('ServiceForm', { vehicleId });
+  const openForm = useCallback(() => navigate('ServiceForm', { vehicleId }), [navigate, vehicleId]);
   const openImport = () => navigate('Import', { kind: 'service', vehicleId });
   const openExport = () =>
     navigate('Export', {
@@ -76,8 +75,12 @@ export function ServiceTab({ vehicle }) {
 
   return (
     <GarageScreen header={header}>
-      <HistoryList vehicle={vehicle} filter={listedFilter} onChangeFilter={changeFilter} />
-      {canEdit && <FloatingButton label="Log service" icon={faPlus} onPress={openForm} />}
+      <HistoryList
+        vehicle={vehicle}
+        filter={listedFilter}
+        onChangeFilter={changeFilter}
+        onLogService={canEdit ? openForm : undefined}
+      />
     </GarageScreen>
   );
 }
