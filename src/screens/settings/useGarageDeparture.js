@@ -10,7 +10,7 @@ import { useToast } from '../../hooks/useToast.js';
 
 const DELETE_OPTION = {
   value: 'delete',
-  label: 'Delete the garage',
+  label: 'Delete garage',
   icon: faTrashCan,
   isDestructive: true,
 };

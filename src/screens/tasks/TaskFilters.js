@@ -2,7 +2,7 @@ import { ChipRow, OptionChips } from '../../components/ui/Chip.js';
 import { VehicleFilterChip } from '../../components/vehicles/VehicleFilterChip.js';
 import { listOptions } from '../../domain/labels.js';
 
-export const SCOPE_LABELS = { all: 'All', mine: 'Mine', done: 'Done' };
+const SCOPE_LABELS = { all: 'All', mine: 'Mine', done: 'Done' };
 
 export function TaskFilters({ scope, vehicle, onChange }) {
   return (

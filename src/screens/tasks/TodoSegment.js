@@ -16,11 +16,12 @@ import { useSession } from '../../hooks/useSession.js';
 import { useTaskPlan } from '../../hooks/useTaskPlan.js';
 import { useActiveVehicle } from '../../hooks/useVehicles.js';
 import { AddMissingButton } from './AddMissingButton.js';
-import { SCOPE_LABELS, TaskFilters } from './TaskFilters.js';
+import { TaskFilters } from './TaskFilters.js';
 import { TaskQuickAdd } from './TaskQuickAdd.js';
 import { TaskRow } from './TaskRow.js';
 
 const GROUP_TITLES = { overdue: 'Overdue', soon: 'Due soon', later: 'Later' };
+const SCOPE_DESCRIPTIONS = { mine: 'your tasks', done: 'finished tasks' };
 
 function buildOpenSections(plannedTasks) {
   return Object.entries(GROUP_TITLES).map(([status, title]) => {
@@ -82,7 +83,7 @@ export function TodoSegment({ segmentControl, scope, vehicleId, onChangeFilter }
   const vehicle = useActiveVehicle(vehicleId);
   const filter = { vehicleId: vehicle?.id ?? null, assigneeId: scope === 'mine' ? user.id : null };
   const sections = useTaskSections({ scope, ...filter });
-  const filterLabels = [scope !== 'all' && SCOPE_LABELS[scope], vehicle && getVehicleName(vehicle)];
+  const filterLabels = [SCOPE_DESCRIPTIONS[scope], vehicle && getVehicleName(vehicle)];
 
   const emptyState = filterLabels.some(Boolean) ? (
     <NoMatchState
