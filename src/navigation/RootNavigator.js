@@ -53,7 +53,8 @@ function useSyncNotices() {
 
 function getAnimation(route, isMotionReduced) {
   if (isMotionReduced) return 'none';
-  return route.isModal ? 'slide_from_bottom' : 'default';
+  // Outside iOS, 'default' scales the screen, and a list that measures itself then stays narrow.
+  return route.isModal ? 'slide_from_bottom' : 'slide_from_right';
 }
 
 export function RootNavigator() {
