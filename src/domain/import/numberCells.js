@@ -1,5 +1,6 @@
 import { normalizeDecimal } from '../decimal.js';
 import { formatInteger } from '../format.js';
+import { MILEAGE_UNIT_LABELS } from '../labels.js';
 import { MAX_MILEAGE } from '../limits.js';
 import { isAmbiguousNumberText, parseDecimalText, parseIntegerText } from '../numbers.js';
 import { findDecimalMessage } from '../validation/index.js';
@@ -73,7 +74,8 @@ export function readStockCell(text, { decimalSeparator }) {
 
 export function readMileageCell(text, { mileageUnit }) {
   const { value, error } = parseIntegerText(text.replace(MILEAGE_SUFFIXES[mileageUnit], ''));
-  if (error) return { error: `${quoteCell(text)} is not a whole number of ${mileageUnit}` };
+  const unitName = MILEAGE_UNIT_LABELS[mileageUnit].toLowerCase();
+  if (error) return { error: `${quoteCell(text)} is not a whole number of ${unitName}` };
   return value < 0 || value > MAX_MILEAGE
     ? { error: `${quoteCell(text)} is not between 0 and ${formatInteger(MAX_MILEAGE)}` }
     : { value };

@@ -73,8 +73,8 @@ test.each([
   ['150,000', { value: 150000 }],
   ['150.000', { value: 150000 }],
   ['150000.0 miles', { value: 150000 }],
-  ['150000.4', { error: '“150000.4” is not a whole number of mi' }],
-  ['90,000 km', { error: '“90,000 km” is not a whole number of mi' }],
+  ['150000.4', { error: '“150000.4” is not a whole number of miles' }],
+  ['90,000 km', { error: '“90,000 km” is not a whole number of miles' }],
   ['2000001', { error: '“2000001” is not between 0 and 2,000,000' }],
 ])('reads the mileage %s of a vehicle in miles', (text, expected) => {
   expect(readMileageCell(text, { mileageUnit: 'mi' })).toEqual(expected);
