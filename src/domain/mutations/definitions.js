@@ -17,7 +17,7 @@ export function describeAction(action, { collection }) {
   });
 }
 
-export function defineCreate({ path, noun }, apply) {
+export function defineCreate({ path, noun, createVerb = 'Add' }, apply) {
   return {
     apply,
     buildRequest: (body, garageId) => ({
@@ -27,7 +27,7 @@ export function defineCreate({ path, noun }, apply) {
     }),
     getAffectedIds: getOwnId,
     describe: (payload, replica) => ({
-      title: formatTitle(`Add ${noun}`, payload),
+      title: formatTitle(`${createVerb} ${noun}`, payload),
       fields: describeValues(payload, replica),
     }),
   };

@@ -99,7 +99,7 @@ describe('describeMutation', () => {
     });
 
     expect(describeMutation(mutation, createReplica())).toEqual({
-      title: 'Add service: Tech day',
+      title: 'Log service: Tech day',
       fields: [
         { label: 'Title', value: 'Tech day' },
         { label: 'Date', value: 'Sep 8, 2025' },

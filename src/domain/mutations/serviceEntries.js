@@ -13,7 +13,12 @@ import {
 import { addServiceParts, inheritEntryValues, removeServiceParts } from './serviceParts.js';
 import { refreshMileage } from './vehicles.js';
 
-const RESOURCE = { collection: 'serviceEntries', path: '/service-entries', noun: 'service' };
+const RESOURCE = {
+  collection: 'serviceEntries',
+  path: '/service-entries',
+  noun: 'service',
+  createVerb: 'Log',
+};
 
 export const SERVICE_ENTRY_DEFAULTS = {
   date: null,
