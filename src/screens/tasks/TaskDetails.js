@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { RowGroup } from '../../components/cards/Card.js';
-import { ListRow } from '../../components/cards/ListRow.js';
+import { StatusRow } from '../../components/cards/StatusRow.js';
 import { ValueRow } from '../../components/cards/ValueRow.js';
 import { Section } from '../../components/ui/Section.js';
 import { VehicleRow } from '../../components/vehicles/VehicleRow.js';
@@ -51,13 +51,13 @@ function TaskPartRow({ partId, quantity, plannedTask }) {
   const isOnShoppingList = allocation?.purchaseQuantity === '0' && allocation.shortage !== '0';
 
   return (
-    <ListRow
+    <StatusRow
       title={`${part.name} × ${formatQuantity(quantity)}`}
       subtitle={joinDetails(
         `${formatQuantity(part.qtyOnHand)} on hand`,
         isOnShoppingList ? 'On the shopping list' : part.location,
       )}
-      trailing={allocation && <ShortageBadge shortage={allocation.shortage} />}
+      status={allocation && <ShortageBadge shortage={allocation.shortage} />}
       onPress={() => navigation.navigate('Part', { partId })}
     />
   );
