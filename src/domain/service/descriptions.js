@@ -50,6 +50,9 @@ export function describeRemoval({ servicePart, replacement }, unit) {
 /** Words the result of getMileageWarning; null without a warning. */
 export function describeMileageWarning(warning, { mileage, mileageUnit }) {
   if (!warning) return null;
+  if (warning.reason === 'prefilled') {
+    return 'That is the current mileage. Enter the reading on that date, if you know it.';
+  }
   const increase = formatMileage(warning.increase, mileageUnit);
   const currentMileage = formatMileage(mileage, mileageUnit);
   return warning.reason === 'jump'

@@ -1,14 +1,27 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+
 import { addDecimals, compareDecimals, subtractDecimals, sumDecimals } from '../decimal.js';
 import { isTakenFromStock } from '../stock.js';
 
 const MAX_EXPECTED_MILEAGE_INCREASE = 20_000;
+const MAX_CURRENT_MILEAGE_AGE_DAYS = 30;
+
+function isOldEntryAtCurrentMileage({ date, mileage }, { vehicle, today }) {
+  const ageDays = differenceInCalendarDays(parseISO(today), parseISO(date));
+  return mileage > 0 && mileage === vehicle.mileage && ageDays > MAX_CURRENT_MILEAGE_AGE_DAYS;
+}
 
 /**
- * Returns `{ reason: 'jump' | 'backdated', increase }` when an entry would raise the vehicle's
- * mileage in a way that suggests a typo, or null. `original` is the stored entry, when editing.
+ * Returns `{ reason, increase }` or null. `reason` is 'jump' or 'backdated' when an entry would
+ * raise the vehicle's mileage in a way that suggests a typo, and 'prefilled' when a new entry with
+ * an old date still has the current mileage. `original` is the stored entry, when editing.
  */
 export function getMileageWarning({ date, mileage }, { vehicle, today, original }) {
   const increase = mileage - vehicle.mileage;
+  if (!original && isOldEntryAtCurrentMileage({ date, mileage }, { vehicle, today })) {
+    return { reason: 'prefilled', increase };
+  }
   if (mileage === null || increase <= 0 || mileage === original?.mileage) return null;
   if (increase > MAX_EXPECTED_MILEAGE_INCREASE) return { reason: 'jump', increase };
   return date < today ? { reason: 'backdated', increase } : null;

@@ -8,10 +8,18 @@ describe('getMileageWarning', () => {
     ['2026-03-10', 170_001, { reason: 'jump', increase: 20_001 }],
     ['2026-03-09', 150_001, { reason: 'backdated', increase: 1 }],
     ['2026-03-09', 150_000, null],
+    ['2026-02-08', 150_000, null],
+    ['2026-02-07', 150_000, { reason: 'prefilled', increase: 0 }],
     ['2020-01-01', 90_000, null],
     ['2020-01-01', null, null],
   ])('an entry on %s at %p gives %j', (date, mileage, expected) => {
     expect(getMileageWarning({ date, mileage }, context)).toEqual(expected);
+  });
+
+  test('editing an old entry at the current mileage gives no warning', () => {
+    const original = { date: '2020-01-01', mileage: 150_000 };
+
+    expect(getMileageWarning(original, { ...context, original })).toBeNull();
   });
 
   test('an unchanged reading from a replaced odometer gives no warning', () => {

@@ -118,6 +118,17 @@ test('warns about a mileage jump of more than 20,000', async () => {
   expect(screen.getByText(/360,000 mi more than the current 150,000 mi/)).toBeOnTheScreen();
 });
 
+test('an old date warns about the prefilled mileage until the mileage is changed', async () => {
+  const app = await openForm();
+
+  await pressButtons('Date: Today');
+  await app.pickDate('2022-03-06');
+  expect(await screen.findByText(/^That is the current mileage/)).toBeOnTheScreen();
+
+  await fillFields({ Mileage: '90000' });
+  expect(screen.queryByText(/^That is the current mileage/)).toBeNull();
+});
+
 test('"Save and add another" starts an empty entry on the same date', async () => {
   const app = await openFormWithFilter();
   await pressButtons('Date: Today');
