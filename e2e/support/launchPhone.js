@@ -34,7 +34,7 @@ async function loadApp(page, url) {
     }),
     page.goto(url),
   ]);
-  if (!bundleResponse.ok()) {
+  if (bundleResponse.status() >= 400) {
     throw new Error(`The preview's bundle has status ${bundleResponse.status()}. See Metro's log.`);
   }
 }
