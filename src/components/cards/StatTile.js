@@ -14,14 +14,14 @@ const LAYOUT = {
 };
 
 /** A count and its name. `color` applies only to a count above zero. */
-export function StatTile({ count, label, color = 'text', onPress }) {
+export function StatTile({ count, label, singularLabel = label, color = 'text', onPress }) {
   const accessibilityLabel = `${label}: ${formatInteger(count)}`;
   const content = (
     <>
       <Text variant="figure" color={count > 0 ? color : 'text'}>
         {formatInteger(count)}
       </Text>
-      <Text variant="secondary">{label}</Text>
+      <Text variant="secondary">{count === 1 ? singularLabel : label}</Text>
     </>
   );
 

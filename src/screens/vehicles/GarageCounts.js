@@ -22,12 +22,14 @@ export function GarageCounts() {
       <StatRow>
         <StatTile
           label="Tasks due"
+          singularLabel="Task due"
           count={dueCount}
           color="danger"
           onPress={() => navigate('Tasks', {})}
         />
         <StatTile
           label="Parts needed"
+          singularLabel="Part needed"
           count={neededCount}
           color="warning"
           onPress={() => navigate('Parts', { filter: 'needed' })}
