@@ -7,11 +7,15 @@ use crate::garage_access::GarageWrite;
 /// Derives the vehicle's mileage again, after a change to its service entries or manual reading.
 /// The app predicts the result in `calculateMileage`.
 pub async fn refresh_mileage(write: &mut GarageWrite, vehicle_id: Uuid) -> sqlx::Result<()> {
+    // Without the LIMIT, a plan made while the table was small reads the vehicle's whole history.
     sqlx::query!(
         "UPDATE vehicles SET mileage = greatest(manual_mileage, entries.highest_mileage)
          FROM (
-             SELECT max(mileage) AS highest_mileage FROM service_entries
-             WHERE vehicle_id = $1 AND NOT is_excluded_from_mileage
+             SELECT max(mileage) AS highest_mileage FROM (
+                 SELECT mileage FROM service_entries
+                 WHERE vehicle_id = $1 AND NOT is_excluded_from_mileage
+                 ORDER BY mileage DESC LIMIT 1
+             ) AS highest_entry
          ) AS entries
          WHERE id = $1 AND mileage <> greatest(manual_mileage, entries.highest_mileage)",
         vehicle_id,
