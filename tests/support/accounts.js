@@ -6,7 +6,7 @@ import { joinGarage } from '../../dev/seed/joinGarage.js';
 export const TEST_PASSWORD = 'correct horse battery';
 
 export function createUniqueEmail(localPart = 'driver') {
-  return `${localPart}.${randomBytes(3).toString('hex')}@example.com`;
+  return `${localPart}.${randomBytes(6).toString('hex')}@example.com`;
 }
 
 /** Resolves to a new account on `server`, with an unconfirmed address and no garage. */
