@@ -42,7 +42,8 @@ test('stopping the runtime leaves no timer', async () => {
   const { api, client, addTask } = await createScenario();
   api.setReachable(false);
   await addTask('Bleed brakes');
-  await flushTasks();
+  // Longer than the store's batched notification, and shorter than the first retry.
+  await advanceTime(100);
 
   await client.runtime.stop();
   await flushTasks();
